@@ -1,0 +1,27 @@
+"""Serves the development app on a seeded database that is dropped on exit.
+
+Usage: `python -m dev.temporary_server PORT`.
+"""
+
+import signal
+import sys
+
+import typer
+import uvicorn
+
+from dev.databases import create_temporary_database, seed_database
+from dev.main import create_development_app
+from dev.settings import DevelopmentSettings
+
+
+def run_temporary_server(port: int) -> None:
+    # uvicorn raises SIGTERM again after its shutdown; the default action would skip the drop.
+    signal.signal(signal.SIGTERM, lambda _signal_number, _frame: sys.exit())
+    with create_temporary_database() as database_url:
+        seed_database(database_url)
+        app = create_development_app(DevelopmentSettings(database_url=database_url))
+        uvicorn.run(app, host="127.0.0.1", port=port, log_level="warning")
+
+
+if __name__ == "__main__":
+    typer.run(run_temporary_server)

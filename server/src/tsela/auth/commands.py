@@ -1,0 +1,5 @@
+"""The account subcommands of `tsela`."""
+
+import typer
+
+commands = typer.Typer()

@@ -1,0 +1,35 @@
+"""Keeps compressed `GET /catalogue` bodies, so that each is built once per catalogue change."""
+
+import gzip
+from datetime import datetime
+from threading import Condition
+
+from cachetools import LRUCache, cached
+from sqlalchemy.orm import Session, sessionmaker
+
+from tsela.catalogue.service import CatalogueVersion, get_catalogue_version, read_catalogue
+
+MAX_CACHE_BYTES = 32 * 1024 * 1024
+ENTRY_OVERHEAD_BYTES = 1024
+
+
+class CatalogueResponseCache:
+    def __init__(self, session_factory: sessionmaker[Session]) -> None:
+        self._session_factory = session_factory
+        bodies: LRUCache[object, bytes] = LRUCache(
+            MAX_CACHE_BYTES, getsizeof=lambda body: len(body) + ENTRY_OVERHEAD_BYTES
+        )
+        # With a condition, concurrent requests for one body wait for a single build.
+        self._get_cached_body = cached(bodies, condition=Condition())(self._build_body)
+
+    def get_gzipped_body(self, since: datetime | None) -> bytes:
+        # Read on every request, so that a write by another process is seen at once.
+        with self._session_factory() as session:
+            version = get_catalogue_version(session)
+        return self._get_cached_body(version, since)
+
+    def _build_body(self, _version: CatalogueVersion, since: datetime | None) -> bytes:
+        """`_version` is only part of the cache key: the body carries the cursor it was read at."""
+        with self._session_factory() as session:
+            catalogue = read_catalogue(session, since)
+        return gzip.compress(catalogue.model_dump_json().encode())

@@ -1,0 +1,164 @@
+"""The only code that writes catalogue records, for the editor, the importer and the seed."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+from typing import Any
+from uuid import UUID
+
+from pydantic.alias_generators import to_camel
+from sqlalchemy import ARRAY, Uuid, any_, insert, literal, select, update
+from sqlalchemy.orm import Session
+
+from tsela.catalogue.enums import RecordKind, RecordStatus
+from tsela.catalogue.fields import RecordFields
+from tsela.catalogue.models import CatalogueRecord, CatalogueState, ChangeLogEntry, Course
+from tsela.catalogue.record_types import RECORD_TYPES, RecordType, derive_record_id
+from tsela.errors import ApiError, ErrorCode, FieldError, build_invalid_request_error
+
+ALLOWED_STATUS_CHANGES = {
+    (RecordStatus.DRAFT, RecordStatus.PUBLISHED),
+    (RecordStatus.PUBLISHED, RecordStatus.RETIRED),
+    (RecordStatus.RETIRED, RecordStatus.PUBLISHED),
+}
+
+
+@dataclass(frozen=True)
+class RecordWrite:
+    key: str
+    fields: RecordFields
+    status: RecordStatus
+    # The `updated_at` that the caller read, or None to create the record.
+    expected_updated_at: datetime | None
+
+
+def lock_catalogue(session: Session) -> CatalogueState:
+    """Block other catalogue writers until this transaction ends."""
+    return session.get_one(CatalogueState, 1, with_for_update=True, populate_existing=True)
+
+
+def write_records(
+    session: Session,
+    record_type: RecordType,
+    writes: Sequence[RecordWrite],
+    *,
+    editor_id: UUID | None,
+) -> list[CatalogueRecord]:
+    """Apply `writes` with their change log entries. The caller commits, then announces."""
+    state = lock_catalogue(session)
+    # Strictly increasing whatever the clock says, so that no change falls behind a cursor.
+    changed_at = max(datetime.now(UTC), state.changed_at + timedelta(microseconds=1))
+    stored_records = load_records_by_key(session, record_type, [write.key for write in writes])
+    reference_ids = load_reference_ids(session, record_type)
+
+    records = []
+    log_entries = []
+    for write in writes:
+        record = stored_records.get(write.key)
+        check_write(record, write)
+        check_references(record_type, write.fields, reference_ids)
+        old_values, new_values = diff_record(record_type, record, write)
+        if record is None:
+            record_id = derive_record_id(record_type.kind, write.key)
+            record = record_type.model(id=record_id, key=write.key)
+            session.add(record)
+        records.append(record)
+        if not new_values:
+            continue
+
+        for name, value in write.fields.model_dump(by_alias=False).items():
+            setattr(record, name, value)
+        record.status = write.status
+        record.updated_at = changed_at
+        if record_type.kind is RecordKind.INSTITUTION and "status" in old_values:
+            restamp_courses(session, institution_id=record.id, changed_at=changed_at)
+        log_entries.append(
+            {
+                "record_kind": record_type.kind,
+                "record_id": record.id,
+                "record_title": record.title,
+                "editor_id": editor_id,
+                "changed_at": changed_at,
+                "old_values": old_values,
+                "new_values": new_values,
+            }
+        )
+
+    if log_entries:
+        state.changed_at = changed_at
+        session.flush()
+        session.execute(insert(ChangeLogEntry), log_entries)
+    return records
+
+
+def load_records_by_key(
+    session: Session, record_type: RecordType, keys: Sequence[str]
+) -> dict[str, CatalogueRecord]:
+    # One array parameter, because a statement takes at most 65,535 parameters.
+    record_ids = literal([derive_record_id(record_type.kind, key) for key in keys], ARRAY(Uuid))
+    statement = select(record_type.model).where(record_type.model.id == any_(record_ids))
+    records = session.scalars(statement.execution_options(populate_existing=True))
+    return {record.key: record for record in records}
+
+
+def load_reference_ids(session: Session, record_type: RecordType) -> set[UUID]:
+    """Return the ids to which a record of `record_type` may refer."""
+    if record_type.reference is None:
+        return set()
+    return set(session.scalars(select(RECORD_TYPES[record_type.reference.target_kind].model.id)))
+
+
+def check_write(record: CatalogueRecord | None, write: RecordWrite) -> None:
+    stored_updated_at = record.updated_at if record else None
+    if stored_updated_at != write.expected_updated_at:
+        raise ApiError(
+            409,
+            ErrorCode.STALE_RECORD,
+            f"updated_at of {write.key} is {stored_updated_at}, not {write.expected_updated_at}",
+        )
+    if record is None or record.status is write.status:
+        return
+    if (record.status, write.status) not in ALLOWED_STATUS_CHANGES:
+        raise ApiError(
+            409,
+            ErrorCode.INVALID_STATUS_CHANGE,
+            f"status of {write.key} cannot change from {record.status} to {write.status}",
+        )
+
+
+def check_references(record_type: RecordType, fields: RecordFields, known_ids: set[UUID]) -> None:
+    reference = record_type.reference
+    if reference is None:
+        return
+    value = getattr(fields, reference.field_name)
+    for record_id in value if isinstance(value, list) else [value]:
+        if record_id not in known_ids:
+            error = FieldError(
+                field=to_camel(reference.field_name),
+                type="unknown_reference",
+                message=f"no {reference.target_kind} has the id {record_id}",
+            )
+            raise build_invalid_request_error([error])
+
+
+def diff_record(
+    record_type: RecordType, record: CatalogueRecord | None, write: RecordWrite
+) -> tuple[dict[str, Any], dict[str, Any]]:
+    """Return the old and the new JSON values of the fields that `write` changes."""
+    new_values = {**write.fields.model_dump(mode="json"), "status": write.status}
+    if record is None:
+        return {}, new_values
+    stored_fields = record_type.fields_schema.model_validate(record)
+    old_values = {**stored_fields.model_dump(mode="json"), "status": record.status}
+    changed_names = [name for name, value in new_values.items() if value != old_values[name]]
+    return (
+        {name: old_values[name] for name in changed_names},
+        {name: new_values[name] for name in changed_names},
+    )
+
+
+def restamp_courses(session: Session, *, institution_id: UUID, changed_at: datetime) -> None:
+    """Put an institution's courses in the next delta, since its status decides if they show."""
+    session.execute(
+        update(Course).where(Course.institution_id == institution_id).values(updated_at=changed_at)
+    )

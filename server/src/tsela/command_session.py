@@ -1,0 +1,29 @@
+"""The database session of a command-line command."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.orm import Session
+
+from tsela.database import create_database_engine, create_session_factory
+from tsela.settings import DatabaseSettings, load_settings
+
+
+@contextmanager
+def exit_on_connection_error() -> Iterator[None]:
+    try:
+        yield
+    except OperationalError as error:
+        cause = str(error.orig).splitlines()[0]
+        raise SystemExit(f"Cannot connect to PostgreSQL; check DATABASE_URL ({cause})") from None
+
+
+@contextmanager
+def open_command_session() -> Iterator[Session]:
+    engine = create_database_engine(load_settings(DatabaseSettings).database_url)
+    try:
+        with exit_on_connection_error(), create_session_factory(engine)() as session:
+            yield session
+    finally:
+        engine.dispose()

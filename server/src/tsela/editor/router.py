@@ -1,0 +1,8 @@
+"""The editor routes."""
+
+from fastapi import APIRouter
+from slowapi import Limiter
+
+
+def create_router(limiter: Limiter) -> APIRouter:
+    return APIRouter(tags=["editor"])
