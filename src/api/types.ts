@@ -1,0 +1,30 @@
+// Short names for the types that are generated from the server's OpenAPI document.
+import type {components} from './schema';
+
+export type Schemas = components['schemas'];
+
+export type Attachment = Schemas['Attachment'];
+export type Bursary = Schemas['Bursary'];
+export type Career = Schemas['Career'];
+export type CatalogueResponse = Schemas['CatalogueResponse'];
+export type Course = Schemas['Course'];
+export type CourseCondition = Schemas['CourseCondition'];
+export type Demand = Schemas['Demand'];
+export type ErrorCode = Schemas['ErrorCode'];
+export type ErrorResponse = Schemas['ErrorResponse'];
+export type Institution = Schemas['Institution'];
+export type InstitutionType = Schemas['InstitutionType'];
+export type InterestCode = Schemas['InterestCode'];
+export type Province = Schemas['Province'];
+export type QualificationType = Schemas['QualificationType'];
+export type RecordKind = Schemas['RecordKind'];
+export type Resource = Schemas['Resource'];
+export type ResourceTopic = Schemas['ResourceTopic'];
+export type RetiredRecord = Schemas['RetiredRecord'];
+export type Role = Schemas['Role'];
+export type ScoringMethod = Schemas['ScoringMethod'];
+export type StudyField = Schemas['StudyField'];
+export type StudyLevel = Schemas['StudyLevel'];
+export type SubjectCode = Schemas['SubjectCode'];
+export type SubjectGroup = Schemas['SubjectGroup'];
+export type SubjectOption = Schemas['SubjectOption'];

@@ -1,0 +1,1 @@
+export const GRADES = [9, 10, 11, 12];
