@@ -1,6 +1,7 @@
 """Route dependencies that identify the caller. The user is read on every request."""
 
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
@@ -13,6 +14,22 @@ from tsela.errors import ApiError, ErrorCode
 Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
+def build_invalid_token_error() -> ApiError:
+    return ApiError(401, ErrorCode.UNAUTHORIZED, "The bearer token is missing, invalid or expired")
+
+
+async def get_token_user_id(context: ContextDep, credentials: Credentials) -> UUID:
+    """Check only the token. The caller must read the user, who may have been deleted."""
+    secret = context.settings.jwt_secret
+    user_id = read_user_id(credentials.credentials, secret) if credentials else None
+    if user_id is None:
+        raise build_invalid_token_error()
+    return user_id
+
+
+TokenUserId = Annotated[UUID, Depends(get_token_user_id)]
+
+
 def get_optional_user(context: ContextDep, credentials: Credentials) -> User | None:
     """Return None for a guest. The user is detached, so no connection stays checked out."""
     if credentials is None:
@@ -21,7 +38,7 @@ def get_optional_user(context: ContextDep, credentials: Credentials) -> User | N
     with context.session_factory() as session:
         user = session.get(User, user_id) if user_id else None
     if user is None:
-        raise ApiError(401, ErrorCode.UNAUTHORIZED, "The bearer token is invalid or has expired")
+        raise build_invalid_token_error()
     return user
 
 
@@ -30,7 +47,7 @@ OptionalUser = Annotated[User | None, Depends(get_optional_user)]
 
 async def get_current_user(user: OptionalUser) -> User:
     if user is None:
-        raise ApiError(401, ErrorCode.UNAUTHORIZED, "The Authorization header is required")
+        raise build_invalid_token_error()
     return user
 
 

@@ -5,12 +5,13 @@ from enum import StrEnum, auto
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import Field
 
 from tsela.catalogue.enums import InterestCode, Role
 from tsela.catalogue.fields import Level, Name, Percent
 from tsela.catalogue.subjects import SubjectCode
 from tsela.schemas import ApiModel
+from tsela.sync.timestamps import Timestamp
 
 FreeText = Annotated[str, Field(max_length=5_000)]
 
@@ -38,13 +39,13 @@ class ApsSubject(ApiModel):
 class ApsResultData(ApiModel):
     subjects: list[ApsSubject] = Field(max_length=7)
     total: int = Field(ge=0, le=42)
-    created_at: AwareDatetime
+    created_at: Timestamp
 
 
 class AssessmentRunData(ApiModel):
     answers: list[Annotated[int, Field(ge=1, le=5)]] = Field(max_length=30)
     interest_scores: dict[InterestCode, Annotated[int, Field(ge=0, le=25)]]
-    completed_at: AwareDatetime | None
+    completed_at: Timestamp | None
 
 
 class ReflectionData(ApiModel):
@@ -66,7 +67,7 @@ class SavedItemData(ApiModel):
     kind: SavedItemKind
     ref_id: UUID
     title: Name
-    saved_at: AwareDatetime
+    saved_at: Timestamp
 
 
 class ApplicationKind(StrEnum):
