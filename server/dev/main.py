@@ -13,6 +13,8 @@ from dev.adapters import (
 )
 from dev.paths import DATA_DIRECTORY
 from dev.settings import DevelopmentSettings
+from dev.stub_advisor_model import StubAdvisorModel
+from tsela.adapters.chat_completions import create_advisor_model
 from tsela.adapters.protocols import Adapters
 from tsela.app import create_app
 from tsela.settings import load_settings
@@ -27,7 +29,7 @@ def create_development_app(settings: DevelopmentSettings | None = None) -> FastA
         limiter=Limiter(get_remote_address),
         catalogue_events=InProcessCatalogueEvents(),
         file_storage=DirectoryFileStorage(DATA_DIRECTORY / "files"),
-        advisor_model=None,
+        advisor_model=create_advisor_model(settings) or StubAdvisorModel(),
     )
     app = create_app(settings, adapters)
 

@@ -19,7 +19,9 @@ def run_temporary_server(port: int) -> None:
     signal.signal(signal.SIGTERM, lambda _signal_number, _frame: sys.exit())
     with create_temporary_database() as database_url:
         seed_database(database_url)
-        app = create_development_app(DevelopmentSettings(database_url=database_url))
+        # Tests get the stub model even when the developer has connected a real one.
+        settings = DevelopmentSettings(database_url=database_url, advisor_base_url=None)
+        app = create_development_app(settings)
         uvicorn.run(app, host="127.0.0.1", port=port, log_level="warning")
 
 

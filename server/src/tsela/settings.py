@@ -2,7 +2,7 @@
 
 from typing import Annotated, Literal, TypeVar
 
-from pydantic import Field, SecretStr, ValidationError
+from pydantic import Field, HttpUrl, SecretStr, ValidationError, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -19,12 +19,22 @@ class Settings(DatabaseSettings):
 
     jwt_secret: Annotated[SecretStr, Field(min_length=32)]
 
-    advisor_base_url: str | None = None
+    advisor_base_url: HttpUrl | None = None
     advisor_model: str | None = None
     advisor_api_key: SecretStr | None = None
     advisor_token_limit_field: Literal["max_tokens", "max_completion_tokens"] = "max_tokens"
-    advisor_guest_daily_limit_per_ip: int = 600
-    advisor_guest_daily_limit: int = 20_000
+    # Together these two defaults are sized for a context window of 4,096 tokens.
+    advisor_max_prompt_bytes: int = Field(default=9_000, ge=9_000)
+    advisor_max_reply_tokens: int = Field(default=700, gt=0)
+    advisor_guest_daily_limit_per_ip: int = Field(default=600, ge=0)
+    advisor_guest_daily_limit: int = Field(default=20_000, ge=0)
+
+    @field_validator("advisor_model")
+    @classmethod
+    def require_model_name(cls, model_name: str | None, info: ValidationInfo) -> str | None:
+        if info.data.get("advisor_base_url") and not model_name:
+            raise ValueError("required when ADVISOR_BASE_URL is set")
+        return model_name
 
 
 class ProductionSettings(Settings):

@@ -1,6 +1,7 @@
 """The adapters of the production API and worker."""
 
 from tsela.adapters.celery_queue import CeleryTaskQueue
+from tsela.adapters.chat_completions import create_advisor_model
 from tsela.adapters.protocols import Adapters
 from tsela.adapters.redis_events import RedisCatalogueEvents
 from tsela.adapters.redis_limiter import create_redis_limiter
@@ -16,5 +17,5 @@ def create_production_adapters(settings: ProductionSettings) -> Adapters:
         limiter=create_redis_limiter(settings.redis_url),
         catalogue_events=RedisCatalogueEvents(settings.redis_url),
         file_storage=S3FileStorage(settings),
-        advisor_model=None,
+        advisor_model=create_advisor_model(settings),
     )
