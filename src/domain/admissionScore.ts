@@ -1,0 +1,69 @@
+import type {ScoringMethod, SubjectGroup} from '../api/types';
+import {SCORING_METHODS, type ScoringFormula} from './scoringMethods';
+import {indexMarks, matchGroup} from './subjectMatching';
+import type {Mark} from './subjects';
+import {listSubjectSelections, selectMatchableMarks, sumPoints} from './subjectSelections';
+
+export type ScoreCalculator = (requiredSubjects: readonly SubjectGroup[]) => number | null;
+
+export function getMaximumScore(scoringMethod: ScoringMethod): number {
+  return SCORING_METHODS[scoringMethod].maximumScore;
+}
+
+/**
+ * Rounds down to one decimal. An integer divided by 10 is the same double as the decimal literal,
+ * so 304 points compare equal to a minimum of 30.4.
+ */
+export function convertPointsToScore(formula: ScoringFormula, points: number): number {
+  return Math.floor((points * 10) / (formula.divisor ?? 1)) / 10;
+}
+
+/** Does the work that depends only on `marks` once, for use on many courses. */
+export function createScoreCalculator(
+  scoringMethod: ScoringMethod,
+  marks: readonly Mark[],
+): ScoreCalculator {
+  // A newer server can send a method that this release does not define.
+  const formula = SCORING_METHODS[scoringMethod]?.formula;
+  if (!formula) {
+    return () => null;
+  }
+  const candidates = listSubjectSelections(formula, marks).map(selection => ({
+    score: convertPointsToScore(formula, sumPoints(selection, marks)),
+    matchableMarks: indexMarks(selectMatchableMarks(formula, selection, marks)),
+  }));
+  const scores = candidates.map(candidate => candidate.score);
+  const highestScore = Math.max(...scores);
+  const lowestScore = Math.min(...scores);
+  if (!formula.countsRequiredSubjects || highestScore === lowestScore) {
+    return () => highestScore;
+  }
+
+  const allMarks = indexMarks(marks);
+  return requiredSubjects => {
+    let validCandidates = candidates;
+    for (const group of requiredSubjects) {
+      const {isMet, mark} = matchGroup(group, allMarks);
+      if (mark !== null) {
+        validCandidates = validCandidates.filter(
+          ({matchableMarks}) =>
+            mark.subjectCode in matchableMarks ||
+            (isMet && matchGroup(group, matchableMarks).isMet),
+        );
+      }
+    }
+    return Math.max(lowestScore, ...validCandidates.map(candidate => candidate.score));
+  };
+}
+
+/**
+ * Returns the highest score that the method allows, or null if marks alone do not determine it.
+ * `requiredSubjects` matters only when the learner has more subjects than the method counts.
+ */
+export function calculateAdmissionScore(
+  scoringMethod: ScoringMethod,
+  marks: readonly Mark[],
+  requiredSubjects: readonly SubjectGroup[] = [],
+): number | null {
+  return createScoreCalculator(scoringMethod, marks)(requiredSubjects);
+}

@@ -1,0 +1,202 @@
+import type {Course, ScoringMethod, SubjectGroup, SubjectOption} from '../api/types';
+import {createScoreCalculator, type ScoreCalculator} from './admissionScore';
+import {calculateAps, getAchievementLevel} from './aps';
+import {
+  getPassType,
+  isPassTypeMet,
+  type PassType,
+  REQUIRED_PASS_TYPES,
+  type RequiredPassType,
+} from './passType';
+import {SCORING_METHODS} from './scoringMethods';
+import {indexMarks, type MarksBySubject, matchGroup} from './subjectMatching';
+import type {Mark} from './subjects';
+
+export interface ScoreRequirement {
+  kind: 'score';
+  method: ScoringMethod;
+  minimum: number;
+  /** Null without marks, or when marks alone do not determine the score. */
+  actual: number | null;
+  /** 0 unless `actual` is below `minimum`. */
+  shortfall: number;
+}
+
+export interface SubjectRequirement {
+  kind: 'subject';
+  group: SubjectGroup;
+  /** The taken option with the best margin over its minimum, or the first if none is taken. */
+  option: SubjectOption;
+  mark: Mark | null;
+}
+
+export interface PassTypeRequirement {
+  kind: 'passType';
+  required: RequiredPassType;
+  /** Null without marks. */
+  actual: PassType | null;
+}
+
+export type Requirement = ScoreRequirement | SubjectRequirement | PassTypeRequirement;
+
+/** `isMet` is null when it is unknown: there are no marks, or the score cannot be computed. */
+export type CheckedRequirement = Requirement & {isMet: boolean | null};
+
+export type EligibilityStatus = 'qualified' | 'notQualified' | 'checkInstitution';
+
+export interface Eligibility {
+  status: EligibilityStatus;
+  /** On the scale of the course's `scoringMethod`. */
+  score: number | null;
+  minimumScore: number | null;
+  /** In the order score, subjects, pass type. */
+  unmetRequirements: Requirement[];
+}
+
+/** The values that depend only on the marks, computed once for all courses. */
+interface Applicant {
+  marks: readonly Mark[];
+  marksBySubject: MarksBySubject;
+  passType: PassType;
+  isComplete: boolean;
+  scoreCalculators: Partial<Record<ScoringMethod, ScoreCalculator>>;
+}
+
+function createApplicant(marks: readonly Mark[]): Applicant {
+  return {
+    marks,
+    marksBySubject: indexMarks(marks),
+    passType: getPassType(marks),
+    isComplete: calculateAps(marks).isComplete,
+    scoreCalculators: {},
+  };
+}
+
+/** A degree, diploma or higher certificate: the courses that need an NSC pass type. */
+export function isUndergraduateCourse(course: Pick<Course, 'qualType'>): boolean {
+  return Boolean(REQUIRED_PASS_TYPES[course.qualType]);
+}
+
+function getMinimumScore(course: Course, marksBySubject: MarksBySubject): number | null {
+  if (course.minAps === null) {
+    return null;
+  }
+  if (marksBySubject.MATH_LIT) {
+    return course.minApsWithMathsLiteracy ?? course.minAps;
+  }
+  if (marksBySubject.TECH_MATH) {
+    return course.minApsWithTechnicalMaths ?? course.minAps;
+  }
+  return course.minAps;
+}
+
+/** The course's own groups, and its scoring method's Life Orientation minimum. */
+export function listSubjectGroups(course: Course): readonly SubjectGroup[] {
+  const minPercent = SCORING_METHODS[course.scoringMethod]?.minLifeOrientationPercent;
+  if (minPercent === undefined) {
+    return course.requiredSubjects;
+  }
+  const minLevel = getAchievementLevel(minPercent);
+  const isAlreadyRequired = course.requiredSubjects.some(group =>
+    group.anyOf.every(option => option.subjectCode === 'LO' && option.minLevel >= minLevel),
+  );
+  return isAlreadyRequired
+    ? course.requiredSubjects
+    : [...course.requiredSubjects, {anyOf: [{subjectCode: 'LO', minLevel}]}];
+}
+
+function calculateCourseScore(course: Course, applicant: Applicant): number | null {
+  const calculateScore = (applicant.scoreCalculators[course.scoringMethod] ??=
+    createScoreCalculator(course.scoringMethod, applicant.marks));
+  return calculateScore(course.requiredSubjects);
+}
+
+function checkRequirements(course: Course, applicant: Applicant | null): CheckedRequirement[] {
+  const marksBySubject = applicant?.marksBySubject ?? {};
+  const requirements: CheckedRequirement[] = [];
+
+  const minimum = getMinimumScore(course, marksBySubject);
+  if (minimum !== null) {
+    const actual = applicant && calculateCourseScore(course, applicant);
+    // Rounding removes the binary error of a difference such as 30.4 - 30.1.
+    const shortfall =
+      actual === null || actual >= minimum ? 0 : Math.round((minimum - actual) * 100) / 100;
+    const isMet = actual === null ? null : actual >= minimum;
+    requirements.push({
+      kind: 'score',
+      method: course.scoringMethod,
+      minimum,
+      actual,
+      shortfall,
+      isMet,
+    });
+  }
+  for (const group of listSubjectGroups(course)) {
+    const {option, mark, isMet} = matchGroup(group, marksBySubject);
+    requirements.push({kind: 'subject', group, option, mark, isMet: applicant && isMet});
+  }
+  const required = REQUIRED_PASS_TYPES[course.qualType];
+  if (required) {
+    const actual = applicant && applicant.passType;
+    requirements.push({
+      kind: 'passType',
+      required,
+      actual,
+      isMet: actual && isPassTypeMet(required, actual),
+    });
+  }
+  return requirements;
+}
+
+/** Whether the course has entry rules that its minimum score and subject groups do not express. */
+export function hasUnencodedRequirements(course: Course): boolean {
+  return (
+    course.qualType === 'postgraduate' ||
+    course.qualType === 'mba' ||
+    course.conditions.includes('unnamed_subject_minimums') ||
+    course.conditions.includes('unlisted_condition')
+  );
+}
+
+function evaluateApplicant(course: Course, applicant: Applicant): Eligibility {
+  const score = calculateCourseScore(course, applicant);
+  const minimumScore = getMinimumScore(course, applicant.marksBySubject);
+  const unmetRequirements = checkRequirements(course, applicant).filter(
+    requirement => requirement.isMet === false,
+  );
+
+  let status: EligibilityStatus;
+  if (score === null || minimumScore === null || !applicant.isComplete) {
+    status = 'checkInstitution';
+  } else if (unmetRequirements.length > 0) {
+    status = 'notQualified';
+  } else {
+    status = hasUnencodedRequirements(course) ? 'checkInstitution' : 'qualified';
+  }
+  return {status, score, minimumScore, unmetRequirements};
+}
+
+/** Lists every requirement, met or not, in the order score, subjects, pass type. */
+export function listRequirements(
+  course: Course,
+  marks: readonly Mark[] | null,
+): CheckedRequirement[] {
+  return checkRequirements(course, marks && createApplicant(marks));
+}
+
+export function evaluateCourse(course: Course, marks: readonly Mark[]): Eligibility {
+  return evaluateApplicant(course, createApplicant(marks));
+}
+
+/** Returns each course's eligibility by course id. */
+export function evaluateCourses(
+  courses: readonly Course[],
+  marks: readonly Mark[],
+): Map<string, Eligibility> {
+  const applicant = createApplicant(marks);
+  const eligibilityByCourseId = new Map<string, Eligibility>();
+  courses.forEach(course =>
+    eligibilityByCourseId.set(course.id, evaluateApplicant(course, applicant)),
+  );
+  return eligibilityByCourseId;
+}

@@ -1,0 +1,48 @@
+import type {SubjectCode, SubjectGroup, SubjectOption} from '../api/types';
+import {getLevelMinimumPercent} from './aps';
+import type {Mark} from './subjects';
+
+export type MarksBySubject = Partial<Record<SubjectCode, Mark>>;
+
+export function indexMarks(marks: readonly Mark[]): MarksBySubject {
+  return Object.fromEntries(marks.map(mark => [mark.subjectCode, mark]));
+}
+
+export function getMinimumPercent(option: SubjectOption): number {
+  return option.minPercent ?? getLevelMinimumPercent(option.minLevel);
+}
+
+/** The options of `group` that the learner takes, whatever the mark. */
+export function selectTakenOptions(
+  group: SubjectGroup,
+  subjectCodes: readonly SubjectCode[],
+): SubjectOption[] {
+  return group.anyOf.filter(option => subjectCodes.includes(option.subjectCode));
+}
+
+export interface GroupMatch {
+  /** The taken option with the best margin over its minimum, or the first if none is taken. */
+  option: SubjectOption;
+  /** The learner's mark for `option`. */
+  mark: Mark | null;
+  isMet: boolean;
+}
+
+export function matchGroup(group: SubjectGroup, marksBySubject: MarksBySubject): GroupMatch {
+  // The API schema requires at least one option.
+  let bestOption = group.anyOf[0] as SubjectOption;
+  let bestMark: Mark | null = null;
+  let bestMargin = -Infinity;
+  for (const option of group.anyOf) {
+    const mark = marksBySubject[option.subjectCode];
+    if (mark !== undefined) {
+      const margin = mark.percent - getMinimumPercent(option);
+      if (margin > bestMargin) {
+        bestOption = option;
+        bestMark = mark;
+        bestMargin = margin;
+      }
+    }
+  }
+  return {option: bestOption, mark: bestMark, isMet: bestMargin >= 0};
+}
