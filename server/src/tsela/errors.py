@@ -7,7 +7,9 @@ from typing import Any
 
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
+from redis import RedisError
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from tsela.schemas import UNSTORABLE_CHARACTER, ApiModel
@@ -119,6 +121,13 @@ def register_error_handlers(app: FastAPI) -> None:
         return ApiError(error.status_code, code, error.detail).build_response(error.headers)
 
     @app.exception_handler(OperationalError)
-    async def handle_database_outage(_request: Request, _error: OperationalError) -> Response:
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_database_outage(_request: Request, _error: Exception) -> Response:
         error = ApiError(503, ErrorCode.SERVICE_UNAVAILABLE, "The database is unavailable")
+        return error.build_response()
+
+    # slowapi falls back to memory on the first Redis error, but raises in concurrent requests.
+    @app.exception_handler(RedisError)
+    async def handle_redis_outage(_request: Request, _error: RedisError) -> Response:
+        error = ApiError(503, ErrorCode.SERVICE_UNAVAILABLE, "The rate limiter is unavailable")
         return error.build_response()

@@ -1,4 +1,9 @@
-"""The production worker: `celery --app tsela.worker worker`."""
+"""The production worker: `celery --app tsela.worker worker`.
+
+One `celery --app tsela.worker beat` process schedules the periodic tasks.
+"""
+
+import logging
 
 from celery import Celery
 
@@ -7,6 +12,9 @@ from tsela.auth import tasks as auth_tasks
 from tsela.context import create_context
 from tsela.editor import tasks as editor_tasks
 from tsela.settings import ProductionSettings, load_settings
+
+# At the DEBUG level this logger prints each message body, which can hold a sign-in code.
+logging.getLogger("celery.pool").setLevel(logging.INFO)
 
 settings = load_settings(ProductionSettings)
 context = create_context(settings, create_production_adapters(settings))

@@ -8,6 +8,9 @@ from tsela.adapters.redis_options import REDIS_TIMEOUT_OPTIONS
 from tsela.context import AppContext
 from tsela.errors import ApiError, ErrorCode
 
+# Workers log a task's `kwargsrepr`, and its arguments can hold a sign-in code.
+REDACTED_ARGUMENTS = "<redacted>"
+
 
 class CeleryTaskQueue:
     def __init__(self, redis_url: str) -> None:
@@ -20,8 +23,7 @@ class CeleryTaskQueue:
 
     def enqueue_task(self, task: TaskFunction, context: AppContext, **arguments: str) -> None:
         try:
-            # `kwargsrepr` is what workers log, and `arguments` can hold a sign-in code.
-            self._celery.send_task(task.__name__, kwargs=arguments, kwargsrepr="<redacted>")
+            self._celery.send_task(task.__name__, kwargs=arguments, kwargsrepr=REDACTED_ARGUMENTS)
         except OperationalError as error:
             message = "The task queue is unavailable"
             raise ApiError(503, ErrorCode.SERVICE_UNAVAILABLE, message) from error

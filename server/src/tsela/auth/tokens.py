@@ -10,16 +10,20 @@ ALGORITHM = "HS256"
 TOKEN_LIFETIME = timedelta(days=90)
 
 
+def load_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), ALGORITHM)
+
+
 def create_token(user_id: UUID, secret: SecretStr, now: datetime) -> str:
     claims = {"sub": str(user_id), "exp": now + TOKEN_LIFETIME}
-    return jwt.encode(claims, secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, load_key(secret), ALGORITHM)
 
 
 def read_user_id(token: str, secret: SecretStr) -> UUID | None:
     """Return None when `token` is malformed, expired or not signed with `secret`."""
     try:
         claims = jwt.decode(
-            token, secret.get_secret_value(), [ALGORITHM], options={"require": ["sub", "exp"]}
+            token, load_key(secret), [ALGORITHM], options={"require": ["sub", "exp"]}
         )
     except jwt.InvalidTokenError:
         return None

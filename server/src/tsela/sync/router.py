@@ -13,7 +13,7 @@ from tsela.sync.schemas import SyncRequest, SyncResponse
 def create_router(limiter: Limiter) -> APIRouter:
     router = APIRouter(tags=["sync"])
 
-    @router.put("/sync", responses=declare_errors(401, 413))
+    @router.put("/sync", responses=declare_errors(400, 401, 413))
     def sync_changes(body: SyncRequest, context: ContextDep, user_id: TokenUserId) -> SyncResponse:
         with context.session_factory() as session:
             return service.sync_changes(session, user_id, body)
