@@ -30,6 +30,7 @@ logger = logging.getLogger(__name__)
 
 class CompletionMessage(BaseModel):
     content: str | None = None
+    refusal: str | None = None
 
 
 class CompletionChoice(BaseModel):
@@ -88,13 +89,13 @@ def parse_reply(response: httpx.Response) -> str:
         choice = Completion.model_validate_json(response.content).choices[0]
     except ValidationError:
         raise report_failure(502, "the body is not a chat completion") from None
-    content = UNSTORABLE_CHARACTER.sub("", choice.message.content or "")
+    content = UNSTORABLE_CHARACTER.sub("", choice.message.content or choice.message.refusal or "")
     reply = REASONING_BLOCK.sub("", content).strip()
-    is_truncated = choice.finish_reason == "length"
+    if not reply and choice.finish_reason == "length":
+        raise report_failure(502, "ADVISOR_MAX_REPLY_TOKENS ran out before the reply began")
     if not reply:
-        cause = "ADVISOR_MAX_REPLY_TOKENS was exhausted" if is_truncated else "content is blank"
-        raise report_failure(502, cause)
-    return f"{reply}…" if is_truncated else reply
+        raise report_failure(502, "content is blank")
+    return f"{reply}…" if choice.finish_reason in ("length", "content_filter") else reply
 
 
 def report_failure(status_code: int, cause: str) -> ApiError:
