@@ -16,9 +16,6 @@ class SpyAdvisorModel(StubAdvisorModel):
         self.calls.append(messages)
         return self.side_effect() or await super().generate_reply(messages)
 
-    def get_prompt_data(self):
-        return json.loads(self.calls[-1][-1]["content"])
-
 
 @pytest.fixture
 def advisor_model():
@@ -34,3 +31,14 @@ def adapters(adapters, advisor_model):
 def clock(clock):
     clock.now = datetime(2027, 3, 10, 12, tzinfo=UTC)
     return clock
+
+
+@pytest.fixture
+def fetch_prompt_data(guest_client, advisor_model):
+    """Send a request, and return the JSON data that the model received."""
+
+    def fetch(message, **values):
+        guest_client.post("/advisor", json={"message": message, **values}).raise_for_status()
+        return json.loads(advisor_model.calls[-1][-1]["content"])
+
+    return fetch

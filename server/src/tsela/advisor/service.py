@@ -6,6 +6,7 @@ from fastapi.concurrency import run_in_threadpool
 
 from tsela.advisor.prompt import Prompt, build_prompt
 from tsela.advisor.quota import Caller, charge_message, refund_message
+from tsela.advisor.record_facts import truncate_text
 from tsela.advisor.retrieval import retrieve_records
 from tsela.advisor.schemas import MAX_REPLY_LENGTH, AdvisorRequest, AdvisorResponse
 from tsela.context import AppContext
@@ -24,7 +25,7 @@ async def answer_message(
         prompt = await run_in_threadpool(prepare_prompt, context, request, charge.quota_date)
         reply = await model.generate_reply(prompt.messages)
         return AdvisorResponse(
-            reply=reply[:MAX_REPLY_LENGTH],
+            reply=truncate_text(reply, MAX_REPLY_LENGTH),
             references=prompt.references,
             remaining_messages=charge.remaining_messages,
         )

@@ -1,0 +1,67 @@
+"""Loads `vocabulary.toml`, and rewrites users' text into the catalogue's spelling."""
+
+import re
+import tomllib
+from collections.abc import Container, Iterator, Mapping, Sequence
+from importlib.resources import files
+from typing import TypeVar
+
+from slugify import slugify
+
+from tsela.catalogue.enums import InstitutionType, QualificationType, RecordKind
+
+MAX_PHRASE_WORD_COUNT = 8
+
+KeyT = TypeVar("KeyT", bound=str)
+
+
+def index_by_phrase(table: Mapping[str, list[str]], key_type: type[KeyT]) -> dict[str, KeyT]:
+    return {phrase: key_type(key) for key, phrases in table.items() for phrase in phrases}
+
+
+TABLES = tomllib.loads(files("tsela.advisor").joinpath("vocabulary.toml").read_text("utf-8"))
+STOP_WORDS: frozenset[str] = frozenset(TABLES["stop_words"].split())
+SYNONYMS: dict[str, list[str]] = TABLES["synonyms"]
+SPELLINGS = index_by_phrase(TABLES["spellings"], str)
+KINDS = index_by_phrase(TABLES["kinds"], RecordKind)
+QUALIFICATION_TYPES = index_by_phrase(TABLES["qualification_types"], QualificationType)
+INSTITUTION_TYPES = index_by_phrase(TABLES["institution_types"], InstitutionType)
+SAVED_ITEM_PHRASES: frozenset[str] = frozenset(TABLES["phrases"]["saved_items"])
+SCHOOLING_PHRASES: frozenset[str] = frozenset(TABLES["phrases"]["schooling"])
+KNOWN_PHRASES = SCHOOLING_PHRASES.union(
+    SYNONYMS, KINDS, QUALIFICATION_TYPES, INSTITUTION_TYPES, SAVED_ITEM_PHRASES
+)
+
+# These abbreviations are also ordinary words, so their case or their neighbours decide.
+AMBIGUOUS_ABBREVIATIONS = {
+    r"\bIT\b|(?<=\bin )it\b|\bit(?= (course|diploma|degree|bursar|job|career))": (
+        "information technology"
+    ),
+    r"\bUP\b": "university of pretoria",
+    r"\bCUT\b": "central university of technology",
+}
+AMBIGUOUS_SHORT_NAMES = ("up", "cut")
+
+
+def normalise_text(text: str) -> str:
+    """Return lower-case ASCII words separated by single spaces."""
+    return slugify(re.sub("['\u2019]", "", text), separator=" ")
+
+
+def normalise_question(text: str) -> list[str]:
+    if text.isupper():
+        text = text.lower()
+    for pattern, expansion in AMBIGUOUS_ABBREVIATIONS.items():
+        text = re.sub(pattern, expansion, text)
+    phrases = split_phrases(normalise_text(text).split(), SPELLINGS)
+    return " ".join(SPELLINGS.get(phrase, phrase) for phrase in phrases).split()
+
+
+def split_phrases(words: Sequence[str], known_phrases: Container[str]) -> Iterator[str]:
+    """Yield the longest known phrase at each position, or else the single word."""
+    start = 0
+    while start < len(words):
+        ends = range(min(start + MAX_PHRASE_WORD_COUNT, len(words)), start + 1, -1)
+        end = next((end for end in ends if " ".join(words[start:end]) in known_phrases), start + 1)
+        yield " ".join(words[start:end])
+        start = end
