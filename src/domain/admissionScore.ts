@@ -10,12 +10,26 @@ export function getMaximumScore(scoringMethod: ScoringMethod): number {
   return SCORING_METHODS[scoringMethod].maximumScore;
 }
 
+export function getScoringFormula(scoringMethod: ScoringMethod): ScoringFormula | null {
+  // A newer server can send a method that this release does not define.
+  return SCORING_METHODS[scoringMethod]?.formula ?? null;
+}
+
 /**
  * Rounds down to one decimal. An integer divided by 10 is the same double as the decimal literal,
  * so 304 points compare equal to a minimum of 30.4.
  */
-export function convertPointsToScore(formula: ScoringFormula, points: number): number {
+function convertPointsToScore(formula: ScoringFormula, points: number): number {
   return Math.floor((points * 10) / (formula.divisor ?? 1)) / 10;
+}
+
+/** The fewest points that give at least `minimumScore`. */
+export function getRequiredPoints(formula: ScoringFormula, minimumScore: number): number {
+  let points = Math.floor(minimumScore * (formula.divisor ?? 1));
+  while (convertPointsToScore(formula, points) < minimumScore) {
+    points += 1;
+  }
+  return points;
 }
 
 /** Does the work that depends only on `marks` once, for use on many courses. */
@@ -23,8 +37,7 @@ export function createScoreCalculator(
   scoringMethod: ScoringMethod,
   marks: readonly Mark[],
 ): ScoreCalculator {
-  // A newer server can send a method that this release does not define.
-  const formula = SCORING_METHODS[scoringMethod]?.formula;
+  const formula = getScoringFormula(scoringMethod);
   if (!formula) {
     return () => null;
   }

@@ -77,7 +77,7 @@ export function isUndergraduateCourse(course: Pick<Course, 'qualType'>): boolean
   return Boolean(REQUIRED_PASS_TYPES[course.qualType]);
 }
 
-function getMinimumScore(course: Course, marksBySubject: MarksBySubject): number | null {
+export function getMinimumScore(course: Course, marksBySubject: MarksBySubject): number | null {
   if (course.minAps === null) {
     return null;
   }

@@ -38,7 +38,9 @@ export function isPassTypeMet(required: PassType, actual: PassType): boolean {
 
 /** Every university teaches in English and few in Afrikaans, so English applies when taken. */
 function selectTeachingLanguages(subjectCodes: readonly SubjectCode[]): SubjectCode[] {
-  return subjectCodes.some(isEnglish) ? ['ENG_HL', 'ENG_FAL'] : ['AFR_HL', 'AFR_FAL'];
+  return subjectCodes.some(isEnglish)
+    ? subjectCodes.filter(isEnglish)
+    : subjectCodes.filter(subjectCode => subjectCode === 'AFR_HL' || subjectCode === 'AFR_FAL');
 }
 
 export function listPassConditions(

@@ -3,7 +3,10 @@ import type {ScoringMethod, SubjectCode} from '../api/types';
 import {createBandedScale, type PointsScale} from './pointsScales';
 import {isEnglish, isHomeLanguage, isLanguage, isMathematics} from './subjects';
 
-/** A score is the sum of the counted subjects' integer points, divided by `divisor`. */
+/**
+ * A score is the sum of the counted subjects' integer points, divided by `divisor`.
+ * The scales of one formula are all banded or all linear.
+ */
 export interface ScoringFormula {
   scale: PointsScale;
   /** Replaces `scale` for the named subjects. */

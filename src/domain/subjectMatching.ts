@@ -20,6 +20,19 @@ export function selectTakenOptions(
   return group.anyOf.filter(option => subjectCodes.includes(option.subjectCode));
 }
 
+export function acceptsSubject(group: SubjectGroup, subjectCode: SubjectCode): boolean {
+  return group.anyOf.some(option => option.subjectCode === subjectCode);
+}
+
+/** The groups that accept none of `subjectCodes`, whatever the mark. */
+export function selectMissingGroups(
+  groups: readonly SubjectGroup[],
+  subjectCodes: ReadonlySet<SubjectCode>,
+): SubjectGroup[] {
+  const isTaken = (option: SubjectOption): boolean => subjectCodes.has(option.subjectCode);
+  return groups.filter(group => !group.anyOf.some(isTaken));
+}
+
 export interface GroupMatch {
   /** The taken option with the best margin over its minimum, or the first if none is taken. */
   option: SubjectOption;

@@ -148,3 +148,10 @@ function getExclusionKey(subjectCode: SubjectCode): string {
 export function areSubjectsExclusive(left: SubjectCode, right: SubjectCode): boolean {
   return left !== right && getExclusionKey(left) === getExclusionKey(right);
 }
+
+/** Returns a copy of `marks` in which `target` replaces a lower mark for the same subject. */
+export function raiseMark(marks: readonly Mark[], target: Mark): readonly Mark[] {
+  return marks.map(mark =>
+    mark.subjectCode === target.subjectCode && mark.percent < target.percent ? target : mark,
+  );
+}

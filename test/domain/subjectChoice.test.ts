@@ -1,0 +1,113 @@
+import type {StudyField, SubjectCode} from '../../src/api/types';
+import {analyseSubjectChoice, countRequiredSubjects} from '../../src/domain/subjectChoice';
+import {findBestSubjectSwap} from '../../src/domain/subjectSwap';
+import {buildCourse} from '../factories/catalogue';
+
+const CHOICE: SubjectCode[] = ['ZUL_HL', 'ENG_FAL', 'MATH_LIT', 'HIST', 'GEOG', 'TOURISM'];
+
+function buildFieldCourse(field: StudyField, ...groups: SubjectCode[][]) {
+  const requiredSubjects = groups.map(subjectCodes => ({
+    anyOf: subjectCodes.map(subjectCode => ({subjectCode, minLevel: 7})),
+  }));
+  return buildCourse({field, requiredSubjects});
+}
+
+describe('analyseSubjectChoice', () => {
+  it('counts open courses per field, largest field first', () => {
+    const closedCourse = buildFieldCourse('science', ['MATH']);
+    const courses = [
+      buildFieldCourse('law'),
+      closedCourse,
+      buildFieldCourse('science', ['MATH', 'MATH_LIT']),
+    ];
+
+    expect(analyseSubjectChoice(courses, CHOICE)).toMatchObject({
+      openCount: 2,
+      totalCount: 3,
+      fields: [
+        {field: 'science', openCount: 1, totalCount: 2, closedCourses: [closedCourse]},
+        {field: 'law', openCount: 1, totalCount: 1, closedCourses: []},
+      ],
+    });
+  });
+
+  it('lists the most common missing subject first', () => {
+    const courses = [
+      buildFieldCourse('science', ['PHYS_SCI'], ['MATH'], ['GEOG']),
+      buildFieldCourse('science', ['MATH']),
+    ];
+
+    expect(analyseSubjectChoice(courses, CHOICE).fields[0]?.missingSubjects).toEqual([
+      {subjectCodes: ['MATH'], courseCount: 2},
+      {subjectCodes: ['PHYS_SCI'], courseCount: 1},
+    ]);
+  });
+
+  it('treats Life Orientation as chosen', () => {
+    expect(analyseSubjectChoice([buildFieldCourse('law', ['LO'])], CHOICE).openCount).toBe(1);
+  });
+
+  it('ignores courses that are not undergraduate', () => {
+    expect(analyseSubjectChoice([buildCourse({qualType: 'nc_v'})], CHOICE).fields).toEqual([]);
+  });
+});
+
+describe('countRequiredSubjects', () => {
+  it('merges groups that differ only in order', () => {
+    const courses = [
+      buildFieldCourse('finance', ['MATH', 'ACC']),
+      buildFieldCourse('finance', ['ACC', 'MATH']),
+    ];
+
+    expect(countRequiredSubjects(courses)).toEqual([
+      {subjectCodes: ['ACC', 'MATH'], courseCount: 2},
+    ]);
+  });
+
+  it('omits a group that another group of the course implies', () => {
+    const course = buildFieldCourse('finance', ['MATH', 'ACC'], ['MATH'], ['MATH']);
+
+    expect(countRequiredSubjects([course])).toEqual([{subjectCodes: ['MATH'], courseCount: 1}]);
+  });
+});
+
+describe('findBestSubjectSwap', () => {
+  it('reports the net gain and the change in each field', () => {
+    const courses = [
+      buildFieldCourse('law', ['MATH_LIT']),
+      buildFieldCourse('science', ['MATH']),
+      buildFieldCourse('science', ['MATH']),
+    ];
+
+    expect(findBestSubjectSwap(courses, CHOICE)).toEqual({
+      removedSubjectCode: 'MATH_LIT',
+      addedSubjectCode: 'MATH',
+      netGain: 1,
+      fieldChanges: [
+        {field: 'science', netGain: 2},
+        {field: 'law', netGain: -1},
+      ],
+    });
+  });
+
+  it('removes the elective that no course needs', () => {
+    const courses = [
+      buildFieldCourse('law', ['HIST']),
+      buildFieldCourse('health', ['LIFE_SCI'], ['GEOG']),
+    ];
+
+    expect(findBestSubjectSwap(courses, CHOICE)).toMatchObject({
+      removedSubjectCode: 'TOURISM',
+      addedSubjectCode: 'LIFE_SCI',
+    });
+  });
+
+  it.each<[string, SubjectCode[][]]>([
+    ['is already open', [['HIST', 'ACC']]],
+    ['needs two new subjects', [['MATH'], ['PHYS_SCI']]],
+    ['needs another language', [['AFR_HL']]],
+    ['needs a chosen language at another level', [['ZUL_SAL']]],
+  ])('returns null when the only course %s', (_description, groups) => {
+    expect(findBestSubjectSwap([buildFieldCourse('science', ...groups)], CHOICE)).toBeNull();
+  });
+});
