@@ -1,13 +1,11 @@
 """Adapters that need no service, for development and tests."""
 
-import asyncio
-from collections.abc import AsyncIterator, Callable, Iterator
-from contextlib import asynccontextmanager
+from collections.abc import Iterator
 from dataclasses import dataclass
-from functools import partial
 from pathlib import Path
 from typing import BinaryIO
 
+from tsela.adapters.change_broadcaster import ChangeBroadcaster
 from tsela.adapters.protocols import TaskFunction
 from tsela.context import AppContext
 
@@ -33,29 +31,8 @@ class InProcessTaskQueue:
         task(context, **arguments)
 
 
-class InProcessCatalogueEvents:
-    def __init__(self) -> None:
-        self._listeners: list[Callable[[], object]] = []
-
-    def publish_change(self) -> None:
-        for listener in list(self._listeners):
-            listener()
-
-    @asynccontextmanager
-    async def subscribe_to_changes(self) -> AsyncIterator[AsyncIterator[object]]:
-        queue: asyncio.Queue[object] = asyncio.Queue()
-
-        async def iterate_changes() -> AsyncIterator[object]:
-            while True:
-                yield await queue.get()
-
-        # Synchronous routes publish from worker threads.
-        listener = partial(asyncio.get_running_loop().call_soon_threadsafe, queue.put_nowait, None)
-        self._listeners.append(listener)
-        try:
-            yield iterate_changes()
-        finally:
-            self._listeners.remove(listener)
+class InProcessCatalogueEvents(ChangeBroadcaster):
+    """Reaches only the sockets of the process that made the change."""
 
 
 class DirectoryFileStorage:

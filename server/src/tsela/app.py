@@ -5,8 +5,8 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import Depends, FastAPI, Response
-from fastapi.middleware.gzip import GZipMiddleware
 from slowapi import Limiter
+from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 
 from tsela import health
 from tsela.adapters.protocols import Adapters
@@ -46,15 +46,18 @@ def define_api(limiter: Limiter) -> FastAPI:
         redoc_url=None,
     )
     app.add_middleware(BodyLimitMiddleware)
-    app.add_middleware(GZipMiddleware)
+    app.add_middleware(
+        GZipMiddleware,
+        exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, catalogue_router.PDF_MEDIA_TYPE),
+    )
     register_error_handlers(app)
     app.include_router(health.router)
     app.include_router(catalogue_router.router)
+    app.include_router(editor_router.router)
     # slowapi's decorators belong to one limiter, so these routers are built per application.
     app.include_router(auth_router.create_router(limiter))
     app.include_router(sync_router.create_router(limiter))
     app.include_router(advisor_router.create_router(limiter))
-    app.include_router(editor_router.create_router(limiter))
     return app
 
 

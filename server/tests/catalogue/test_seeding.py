@@ -2,7 +2,7 @@ import pytest
 from sqlalchemy import func, select
 
 from tests.factories import update_record
-from tsela.catalogue.importing.importer import InvalidRowsError
+from tsela.catalogue.importing.rows import InvalidRowsError
 from tsela.catalogue.importing.seed import seed_catalogue
 from tsela.catalogue.models import Course, Institution
 from tsela.catalogue.service import get_catalogue_version

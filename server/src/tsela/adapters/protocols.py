@@ -31,15 +31,18 @@ class CatalogueEvents(Protocol):
         """Notify every subscriber. Never raises, because the change is already committed."""
 
     def subscribe_to_changes(self) -> AbstractAsyncContextManager[AsyncIterator[object]]:
-        """Enter to get an iterator that yields once for each later change."""
+        """Enter to get an iterator that yields after later changes; a burst may yield once."""
 
 
 class FileStorage(Protocol):
+    """Saving and reading raise a 503 `ApiError` when the storage is unreachable."""
+
     def save_file(self, key: str, content: BinaryIO) -> None: ...
 
     def read_file(self, key: str) -> Iterator[bytes]: ...
 
-    def delete_file(self, key: str) -> None: ...
+    def delete_file(self, key: str) -> None:
+        """Never raises, because no record refers to the file any longer."""
 
 
 class ModelMessage(TypedDict):

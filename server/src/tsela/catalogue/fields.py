@@ -1,5 +1,6 @@
 """The editable fields of each record kind, with their validation rules."""
 
+import re
 from datetime import date, timedelta
 from typing import Annotated, Literal
 from uuid import UUID
@@ -13,11 +14,14 @@ from tsela.catalogue.subjects import SubjectCode
 from tsela.schemas import ApiModel
 
 MAX_WINDOW_LENGTH = timedelta(days=366)
+MAX_MARKDOWN_LENGTH = 30_000
+
+UnixLineEndings = AfterValidator(lambda text: re.sub(r"\r\n?", "\n", text))
 
 Code = Annotated[str, Field(min_length=1, max_length=40)]
 Name = Annotated[str, Field(min_length=1, max_length=200)]
-Paragraph = Annotated[str, Field(min_length=1, max_length=2_000)]
-Markdown = Annotated[str, Field(min_length=1, max_length=30_000)]
+Paragraph = Annotated[str, Field(min_length=1, max_length=2_000), UnixLineEndings]
+Markdown = Annotated[str, Field(min_length=1, max_length=MAX_MARKDOWN_LENGTH), UnixLineEndings]
 WebUrl = Annotated[str, Field(max_length=500, pattern=r"^https?://[^\s/]+\S*$")]
 RandAmount = Annotated[int, Field(ge=0, le=100_000_000)]
 Percent = Annotated[int, Field(ge=0, le=100)]

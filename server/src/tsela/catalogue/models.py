@@ -32,6 +32,10 @@ class Attachment(Base):
     file_name: Mapped[str]
     size_bytes: Mapped[int]
 
+    @property
+    def storage_key(self) -> str:
+        return f"attachments/{self.id}.pdf"
+
 
 class CatalogueRecord(Base):
     __abstract__ = True
@@ -159,6 +163,9 @@ class Bursary(ApplicationWindowRecord):
     is_featured: Mapped[bool]
     attachment_id: Mapped[UUID | None] = mapped_column(ForeignKey(Attachment.id))
     attachment: Mapped[Attachment | None] = relationship(lazy="selectin")
+
+
+AttachmentOwner = Institution | Bursary
 
 
 class Resource(CatalogueRecord):

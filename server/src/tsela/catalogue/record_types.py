@@ -27,6 +27,13 @@ class RecordType:
     fields_schema: type[fields.RecordFields]
     reference: Reference | None = None
 
+    @property
+    def title_field(self) -> str:
+        return "name" if "name" in self.fields_schema.model_fields else "title"
+
+    def get_title(self, record_fields: fields.RecordFields) -> str:
+        return str(getattr(record_fields, self.title_field))
+
 
 # A referenced kind precedes the kind that refers to it, which is the order of seeding.
 RECORD_TYPES = {

@@ -9,10 +9,18 @@ from sqlalchemy import ColumnElement, and_, not_, select
 from sqlalchemy.orm import Session
 
 from tsela.catalogue.enums import RecordStatus
-from tsela.catalogue.models import CatalogueRecord, CatalogueState, Course, Institution
+from tsela.catalogue.models import (
+    Attachment,
+    Bursary,
+    CatalogueRecord,
+    CatalogueState,
+    Course,
+    Institution,
+)
 from tsela.catalogue.record_types import RECORD_TYPES
 from tsela.catalogue.schemas import CatalogueResponse, RetiredRecord
 from tsela.catalogue.writer import lock_catalogue
+from tsela.errors import ApiError, ErrorCode
 
 
 class CatalogueVersion(NamedTuple):
@@ -73,6 +81,15 @@ def read_catalogue(session: Session, since: datetime | None) -> CatalogueRespons
             "dataset_id": version.dataset_id,
         }
     )
+
+
+def get_published_attachment(session: Session, attachment_id: UUID) -> Attachment:
+    for model in (Institution, Bursary):
+        statement = select(Attachment).join(model).where(Attachment.id == attachment_id)
+        if attachment := session.scalar(statement.where(build_published_filter(model))):
+            return attachment
+    message = f"No published record has an attachment with the id {attachment_id}"
+    raise ApiError(404, ErrorCode.NOT_FOUND, message)
 
 
 def rotate_dataset_id(session: Session) -> UUID:

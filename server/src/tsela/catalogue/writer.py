@@ -10,9 +10,17 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy import ARRAY, Uuid, any_, insert, literal, select, update
 from sqlalchemy.orm import Session
 
+from tsela.catalogue import schemas
 from tsela.catalogue.enums import RecordKind, RecordStatus
 from tsela.catalogue.fields import RecordFields
-from tsela.catalogue.models import CatalogueRecord, CatalogueState, ChangeLogEntry, Course
+from tsela.catalogue.models import (
+    Attachment,
+    AttachmentOwner,
+    CatalogueRecord,
+    CatalogueState,
+    ChangeLogEntry,
+    Course,
+)
 from tsela.catalogue.record_types import RECORD_TYPES, RecordType, derive_record_id
 from tsela.errors import ApiError, ErrorCode, FieldError, build_invalid_request_error
 
@@ -24,12 +32,19 @@ ALLOWED_STATUS_CHANGES = {
 
 
 @dataclass(frozen=True)
+class AttachmentWrite:
+    # None removes the record's attachment.
+    attachment: Attachment | None
+
+
+@dataclass(frozen=True)
 class RecordWrite:
     key: str
     fields: RecordFields
     status: RecordStatus
     # The `updated_at` that the caller read, or None to create the record.
     expected_updated_at: datetime | None
+    attachment_write: AttachmentWrite | None = None
 
 
 def lock_catalogue(session: Session) -> CatalogueState:
@@ -68,6 +83,8 @@ def write_records(
 
         for name, value in write.fields.model_dump(by_alias=False).items():
             setattr(record, name, value)
+        if write.attachment_write and isinstance(record, AttachmentOwner):
+            replace_attachment(session, record, write.attachment_write.attachment)
         record.status = write.status
         record.updated_at = changed_at
         if record_type.kind is RecordKind.INSTITUTION and "status" in old_values:
@@ -150,11 +167,28 @@ def diff_record(
         return {}, new_values
     stored_fields = record_type.fields_schema.model_validate(record)
     old_values = {**stored_fields.model_dump(mode="json"), "status": record.status}
+    if write.attachment_write and isinstance(record, AttachmentOwner):
+        old_values["attachment"] = serialize_attachment(record.attachment)
+        new_values["attachment"] = serialize_attachment(write.attachment_write.attachment)
     changed_names = [name for name, value in new_values.items() if value != old_values[name]]
     return (
         {name: old_values[name] for name in changed_names},
         {name: new_values[name] for name in changed_names},
     )
+
+
+def serialize_attachment(attachment: Attachment | None) -> dict[str, Any] | None:
+    if attachment is None:
+        return None
+    return schemas.Attachment.model_validate(attachment).model_dump(mode="json")
+
+
+def replace_attachment(
+    session: Session, record: AttachmentOwner, attachment: Attachment | None
+) -> None:
+    if record.attachment is not None:
+        session.delete(record.attachment)
+    record.attachment = attachment
 
 
 def restamp_courses(session: Session, *, institution_id: UUID, changed_at: datetime) -> None:

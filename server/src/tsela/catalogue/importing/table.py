@@ -1,8 +1,56 @@
-"""Reads a file into rows of text cells."""
+"""Reads a CSV file or an XLSX workbook into rows of text cells."""
 
 import csv
 import io
+import re
+import zlib
+from collections import Counter
+from collections.abc import Iterable, Iterator, Sequence
+from contextlib import closing
 from dataclasses import dataclass
+from itertools import islice, zip_longest
+from typing import Any
+from zipfile import BadZipFile, ZipFile
+
+from bs4.dammit import UnicodeDammit
+from openpyxl import load_workbook
+from pydantic.alias_generators import to_snake
+
+from tsela.schemas import UNSTORABLE_CHARACTER
+
+KEY_COLUMN = "key"
+MAX_FILE_BYTES = 20 * 1024 * 1024
+MAX_EXPANDED_WORKBOOK_BYTES = 100 * 1024 * 1024
+MAX_ROW_COUNT = 50_000
+MAX_HEADER_ROW_NUMBER = 20
+EXCEL_ROW_COUNT = 1_048_576
+
+ZIP_SIGNATURE = b"PK\x03\x04"
+ENCODINGS = ["utf-8", "windows-1252"]
+DELIMITERS = ",;\t|"
+HEADER_LINE = re.compile(
+    rf'(?:^|[{DELIMITERS}])[ "]*{KEY_COLUMN}[ "]*(?:[{DELIMITERS}]|\s*$)', re.I
+)
+# What zipfile, the XML parser and openpyxl raise for a damaged or encrypted workbook.
+WORKBOOK_ERRORS = (
+    BadZipFile,
+    EOFError,
+    LookupError,
+    OSError,
+    RuntimeError,
+    SyntaxError,
+    TypeError,
+    ValueError,
+    zlib.error,
+)
+
+
+class InvalidFileError(Exception):
+    """The file as a whole cannot be imported."""
+
+
+class FileTooLargeError(InvalidFileError):
+    pass
 
 
 @dataclass(frozen=True)
@@ -14,5 +62,112 @@ class TableRow:
 
 
 def read_table(file_name: str, content: bytes) -> list[TableRow]:
-    reader = csv.DictReader(io.StringIO(content.decode("utf-8-sig"), newline=""), restval="")
-    return [TableRow(file_name, number, cells) for number, cells in enumerate(reader, start=2)]
+    if len(content) > MAX_FILE_BYTES:
+        raise FileTooLargeError(f"{file_name} exceeds {MAX_FILE_BYTES >> 20} MB")
+    read_file = read_workbook if content.startswith(ZIP_SIGNATURE) else read_csv
+    rows = read_file(file_name, content)
+    if rows is None:
+        raise InvalidFileError(
+            f"{file_name} has no header in its first {MAX_HEADER_ROW_NUMBER} rows; "
+            f"a header has a column named {KEY_COLUMN!r} and at least one other"
+        )
+    return rows
+
+
+def read_csv(file_name: str, content: bytes) -> list[TableRow] | None:
+    text = UnicodeDammit(content, user_encodings=ENCODINGS).unicode_markup
+    if text is None or UNSTORABLE_CHARACTER.search(text):
+        raise InvalidFileError(f"{file_name} must be a CSV file or an unencrypted XLSX workbook")
+    lines = io.StringIO(text, newline=None)
+    # Only the header is sniffed, because data rows hold lists and decimal commas.
+    header_line = next(filter(HEADER_LINE.search, islice(lines, MAX_HEADER_ROW_NUMBER)), "")
+    try:
+        delimiter = csv.Sniffer().sniff(header_line[:1_000], DELIMITERS).delimiter
+    except csv.Error:
+        return None
+    lines.seek(0)
+    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
+    try:
+        return build_rows(file_name, reader)
+    except csv.Error as error:
+        message = f"{file_name}, line {reader.line_num}: check the quotation marks ({error})"
+        raise InvalidFileError(message) from error
+
+
+def read_workbook(file_name: str, content: bytes) -> list[TableRow] | None:
+    try:
+        check_expanded_size(file_name, content)
+        workbook = load_workbook(io.BytesIO(content), read_only=True, data_only=True)
+        with closing(workbook):
+            tables = {
+                sheet.title: rows
+                for sheet in workbook.worksheets
+                if sheet.sheet_state == "visible"
+                and (rows := build_rows(file_name, iterate_sheet_rows(sheet))) is not None
+            }
+    except WORKBOOK_ERRORS as error:
+        raise InvalidFileError(f"{file_name} is not a readable XLSX workbook") from error
+    if len(tables) > 1:
+        sheet_names = ", ".join(tables)
+        raise InvalidFileError(
+            f"{file_name} has several sheets of records ({sheet_names}); keep one"
+        )
+    return next(iter(tables.values()), None)
+
+
+def check_expanded_size(file_name: str, content: bytes) -> None:
+    """The declared sizes suffice, because zipfile never reads past them."""
+    with ZipFile(io.BytesIO(content)) as archive:
+        expanded_bytes = sum(member.file_size for member in archive.infolist())
+    if expanded_bytes > MAX_EXPANDED_WORKBOOK_BYTES:
+        raise FileTooLargeError(f"{file_name} expands past {MAX_EXPANDED_WORKBOOK_BYTES >> 20} MB")
+
+
+def iterate_sheet_rows(sheet: Any) -> Iterator[list[str]]:
+    # Some programs declare a smaller range than the sheet has, which would drop rows.
+    sheet.reset_dimensions()
+    for cells in islice(sheet.iter_rows(), EXCEL_ROW_COUNT):
+        yield [format_sheet_cell(cell) for cell in cells]
+
+
+def format_sheet_cell(cell: Any) -> str:
+    if type(cell.value) not in (int, float):
+        return "" if cell.value is None else str(cell.value)
+    # Excel shows 15 significant digits, and stores 65% as 0.65.
+    return f"{cell.value * 100:.15g}%" if "0%" in cell.number_format else f"{cell.value:.15g}"
+
+
+def build_rows(file_name: str, cell_rows: Iterable[Sequence[str]]) -> list[TableRow] | None:
+    """Return the non-empty rows below the header, or None if there is no header."""
+    numbered_rows = enumerate(cell_rows, start=1)
+    for _, texts in islice(numbered_rows, MAX_HEADER_ROW_NUMBER):
+        columns = ["_".join(to_snake(text).split()) for text in texts]
+        if KEY_COLUMN in columns:
+            break
+    else:
+        return None
+    for column, count in Counter(columns).items():
+        if column and count > 1:
+            raise InvalidFileError(f"{file_name}: column {column!r} appears {count} times")
+
+    rows: list[TableRow] = []
+    for number, texts in numbered_rows:
+        if not "".join(texts).strip():
+            continue
+        if len(rows) == MAX_ROW_COUNT:
+            raise FileTooLargeError(f"{file_name} has more than {MAX_ROW_COUNT:,} rows")
+        rows.append(build_row(file_name, number, columns, texts))
+    return rows
+
+
+def build_row(
+    file_name: str, number: int, columns: Sequence[str], texts: Sequence[str]
+) -> TableRow:
+    cells = {}
+    for column, text in zip_longest(columns, texts, fillvalue=""):
+        if column:
+            cells[column] = text
+        elif text.strip():
+            message = f"{file_name}, row {number}: value {text[:80]!r} has no column header"
+            raise InvalidFileError(message)
+    return TableRow(file_name, number, cells)
