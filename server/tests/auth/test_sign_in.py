@@ -52,7 +52,14 @@ def test_address_is_trimmed_and_lower_cased(guest_client):
 
 @pytest.mark.parametrize(
     "email",
-    ["", "thandi", "a@example.com\r\nBcc: b@example.com", "a" * 300 + "@example.com", "\0@a.com"],
+    [
+        "",
+        "thandi",
+        "a@example.com\r\nBcc: b@example.com",
+        "a" * 300 + "@example.com",
+        "\0@example.com",
+        "=?utf-8?q?thandi?=@example.com",
+    ],
 )
 def test_invalid_address_is_refused(guest_client, email):
     assert get_error(request_code(guest_client, email)) == (422, "invalid_request")

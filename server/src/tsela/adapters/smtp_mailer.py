@@ -32,8 +32,6 @@ class SmtpMailer:
         password = settings.smtp_password.get_secret_value() if settings.smtp_password else None
         delivery = aiosmtplib.send(
             message,
-            # The To header decodes RFC 2047 words, which would change the envelope's address.
-            recipients=[recipient],
             hostname=settings.smtp_host,
             port=settings.smtp_port,
             username=settings.smtp_username,

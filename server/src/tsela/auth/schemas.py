@@ -13,11 +13,20 @@ def normalize_email(email: str) -> str:
     return email.strip().lower()
 
 
+def reject_encoded_words(email: str) -> str:
+    """Mail software decodes RFC 2047 words, so they would bypass the limits per address."""
+    if "=?" in email:
+        raise ValueError('email must not contain "=?"')
+    return email
+
+
 def remove_whitespace(value: object) -> object:
     return "".join(value.split()) if isinstance(value, str) else value
 
 
-EmailAddress = Annotated[EmailStr, AfterValidator(normalize_email)]
+EmailAddress = Annotated[
+    EmailStr, AfterValidator(normalize_email), AfterValidator(reject_encoded_words)
+]
 
 
 class SignInCodeRequest(ApiModel):
