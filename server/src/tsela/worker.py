@@ -13,7 +13,7 @@ from tsela.context import create_context
 from tsela.editor import tasks as editor_tasks
 from tsela.settings import ProductionSettings, load_settings
 
-# At the DEBUG level this logger prints each message body, which can hold a sign-in code.
+# At the DEBUG level this logger prints raw messages, in which only truncation hides a sign-in code.
 logging.getLogger("celery.pool").setLevel(logging.INFO)
 
 settings = load_settings(ProductionSettings)

@@ -3,7 +3,7 @@ import socket
 
 import pytest
 
-from dev.processes import LOOPBACK_ADDRESS, find_free_port, run_redis_server
+from dev.processes import LOOPBACK_ADDRESS, find_free_port, run_redis_server, wait_until
 from tests.auth.helpers import get_error, receive_code, request_code, run_concurrently, verify_code
 from tests.sync.helpers import build_change, pull_changes, send_changes
 from tsela.adapters.redis_options import REDIS_TIMEOUT_OPTIONS
@@ -49,6 +49,16 @@ def test_timeouts_of_a_code_request_total_under_two_seconds(client, redis_socket
     assert 0 < timeout_count * max(REDIS_TIMEOUT_OPTIONS.values()) < 2
 
 
+@pytest.mark.parametrize("redis_socket", ["unresponsive"], indirect=True)
+def test_code_request_after_a_failure_opens_no_connection(client, redis_socket, monkeypatch):
+    monkeypatch.setattr("tsela.adapters.celery_queue.CIRCUIT_BREAKER_SECONDS", 600)
+    client.app.state.limiter.enabled = False
+
+    statuses = [request_code(client).status_code for _ in range(3)]
+
+    assert (statuses, count_pending_connections(redis_socket)) == ([503] * 3, 1)
+
+
 def test_code_sent_before_the_outage_still_works(client, guest_client):
     assert verify_code(client, receive_code(guest_client)).status_code == 200
 
@@ -69,9 +79,8 @@ def test_code_request_works_after_redis_restarts(create_redis_backed_client):
     port = find_free_port()
     with create_redis_backed_client(f"redis://{LOOPBACK_ADDRESS}:{port}/0") as client:
         with run_redis_server(port):
-            statuses = [request_code(client).status_code]
-        statuses.append(request_code(client).status_code)
-        with run_redis_server(port):
-            statuses.append(request_code(client).status_code)
+            assert request_code(client).status_code == 204
+        assert request_code(client).status_code == 503
 
-    assert statuses == [204, 503, 204]
+        with run_redis_server(port):
+            wait_until(lambda: request_code(client).status_code == 204)

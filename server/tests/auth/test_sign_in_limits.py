@@ -13,10 +13,10 @@ from tests.auth.helpers import (
     run_concurrently,
     verify_code,
 )
+from tsela.adapters.celery_queue import build_unavailable_error
 from tsela.app import create_app
 from tsela.auth.models import SignInCode
 from tsela.auth.tasks import purge_expired_codes
-from tsela.errors import ApiError, ErrorCode
 
 
 def send_wrong_attempts(client, attempt_count):
@@ -33,8 +33,7 @@ def reach_daily_attempt_limit(client):
 
 
 def request_codes_during_queue_outage(client, adapters, request_count):
-    error = ApiError(503, ErrorCode.SERVICE_UNAVAILABLE, "The task queue is unavailable")
-    with patch.object(adapters.task_queue, "enqueue_task", side_effect=error):
+    with patch.object(adapters.task_queue, "enqueue_task", side_effect=build_unavailable_error()):
         for _ in range(request_count):
             assert request_code(client).status_code == 503
 
