@@ -46,12 +46,20 @@ export type EligibilityStatus = 'qualified' | 'notQualified' | 'checkInstitution
 
 export interface Eligibility {
   status: EligibilityStatus;
-  /** On the scale of the course's `scoringMethod`. */
+  /** By the course's `scoringMethod`. Null if it cannot be computed or does not apply. */
   score: number | null;
   minimumScore: number | null;
   /** In the order score, subjects, pass type. */
   unmetRequirements: Requirement[];
 }
+
+/** Shared by the TVET, postgraduate and MBA courses, which have no requirement on marks. */
+const UNASSESSED_ELIGIBILITY: Eligibility = {
+  status: 'checkInstitution',
+  score: null,
+  minimumScore: null,
+  unmetRequirements: [],
+};
 
 /** The values that depend only on the marks, computed once for all courses. */
 interface Applicant {
@@ -159,6 +167,13 @@ export function hasUnencodedRequirements(course: Course): boolean {
 }
 
 function evaluateApplicant(course: Course, applicant: Applicant): Eligibility {
+  if (
+    course.minAps === null &&
+    course.requiredSubjects.length === 0 &&
+    !isUndergraduateCourse(course)
+  ) {
+    return UNASSESSED_ELIGIBILITY;
+  }
   const score = calculateCourseScore(course, applicant);
   const minimumScore = getMinimumScore(course, applicant.marksBySubject);
   const unmetRequirements = checkRequirements(course, applicant).filter(

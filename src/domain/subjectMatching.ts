@@ -46,7 +46,9 @@ export function matchGroup(group: SubjectGroup, marksBySubject: MarksBySubject):
   let bestOption = group.anyOf[0] as SubjectOption;
   let bestMark: Mark | null = null;
   let bestMargin = -Infinity;
-  for (const option of group.anyOf) {
+  // This runs for every option in the catalogue, and for-of is slow without a JIT.
+  for (let index = 0; index < group.anyOf.length; index++) {
+    const option = group.anyOf[index] as SubjectOption;
     const mark = marksBySubject[option.subjectCode];
     if (mark !== undefined) {
       const margin = mark.percent - getMinimumPercent(option);
