@@ -3,6 +3,12 @@ import type {ScoringMethod, SubjectCode} from '../api/types';
 import {createBandedScale, type PointsScale} from './pointsScales';
 import {isEnglish, isHomeLanguage, isLanguage, isMathematics} from './subjects';
 
+interface CompulsorySubject {
+  isAccepted: (subjectCode: SubjectCode) => boolean;
+  /** Applies to one subject only, even if the learner takes several accepted ones. */
+  scale?: PointsScale;
+}
+
 /**
  * A score is the sum of the counted subjects' integer points, divided by `divisor`.
  * The scales of one formula are all banded or all linear.
@@ -11,14 +17,12 @@ export interface ScoringFormula {
   scale: PointsScale;
   /** Replaces `scale` for the named subjects. */
   subjectScales?: Partial<Record<SubjectCode, PointsScale>>;
-  /** Replaces `scale` for one Home Language, even if the learner has two. */
-  homeLanguageScale?: PointsScale;
   /** Life Orientation is added to the other subjects on this scale. Default: excluded. */
   lifeOrientationScale?: PointsScale;
   /** The number of counted subjects other than Life Orientation. Default: 6. */
   subjectCount?: number;
-  /** Each predicate reserves one of `subjectCount`, which scores 0 if no subject matches. */
-  compulsorySubjects?: readonly ((subjectCode: SubjectCode) => boolean)[];
+  /** Each reserves one of `subjectCount`, which scores 0 if no subject is accepted. */
+  compulsorySubjects?: readonly CompulsorySubject[];
   /** Whether the counted subjects must include the course's required subjects. */
   countsRequiredSubjects?: boolean;
   /** Default: 1. */
@@ -58,9 +62,14 @@ function matchSubjects(...subjectCodes: SubjectCode[]): (subjectCode: SubjectCod
   return subjectCode => subjectCodes.includes(subjectCode);
 }
 
+const ENGLISH: CompulsorySubject = {isAccepted: isEnglish};
+const HOME_LANGUAGE: CompulsorySubject = {isAccepted: isHomeLanguage};
+const SECOND_LANGUAGE: CompulsorySubject = {isAccepted: isLanguage};
+const ANY_MATHEMATICS: CompulsorySubject = {isAccepted: isMathematics};
+
 const WSU_FORMULA: ScoringFormula = {
   scale: EIGHT_POINT,
-  compulsorySubjects: [isEnglish, isLanguage],
+  compulsorySubjects: [ENGLISH, SECOND_LANGUAGE],
   countsRequiredSubjects: true,
 };
 
@@ -70,7 +79,7 @@ export const SCORING_METHODS: Record<ScoringMethod, ScoringDefinition> = {
   eight_point_aps: {maximumScore: 48, formula: {scale: EIGHT_POINT}},
   ukzn_aps: {
     maximumScore: 48,
-    formula: {scale: EIGHT_POINT, compulsorySubjects: [isEnglish, isMathematics]},
+    formula: {scale: EIGHT_POINT, compulsorySubjects: [ENGLISH, ANY_MATHEMATICS]},
   },
   wsu_aps: {maximumScore: 48, formula: WSU_FORMULA},
   wsu_aps_with_life_orientation: {
@@ -102,7 +111,7 @@ export const SCORING_METHODS: Record<ScoringMethod, ScoringDefinition> = {
       scale: UWC_OTHER,
       subjectScales: {ENG_HL: UWC_CORE, ENG_FAL: UWC_CORE, MATH: UWC_CORE},
       lifeOrientationScale: UWC_LIFE_ORIENTATION,
-      compulsorySubjects: [isEnglish, isLanguage, isMathematics],
+      compulsorySubjects: [ENGLISH, SECOND_LANGUAGE, ANY_MATHEMATICS],
     },
   },
   spu_points: {
@@ -110,9 +119,8 @@ export const SCORING_METHODS: Record<ScoringMethod, ScoringDefinition> = {
     formula: {
       scale: EIGHT_POINT,
       subjectScales: {MATH: SPU_WITH_BONUS},
-      homeLanguageScale: SPU_WITH_BONUS,
       lifeOrientationScale: FOUR_POINT_FROM_60,
-      compulsorySubjects: [isHomeLanguage],
+      compulsorySubjects: [{...HOME_LANGUAGE, scale: SPU_WITH_BONUS}],
     },
   },
   // Life Orientation counts half: the other subjects are doubled and the sum is halved.
@@ -121,7 +129,7 @@ export const SCORING_METHODS: Record<ScoringMethod, ScoringDefinition> = {
     formula: {
       scale: NSC_LEVEL_DOUBLED,
       lifeOrientationScale: NSC_LEVEL,
-      compulsorySubjects: [isEnglish, isLanguage, isMathematics],
+      compulsorySubjects: [ENGLISH, SECOND_LANGUAGE, ANY_MATHEMATICS],
       divisor: 2,
     },
   },
@@ -137,7 +145,7 @@ export const SCORING_METHODS: Record<ScoringMethod, ScoringDefinition> = {
     maximumScore: 600,
     formula: {
       scale: PERCENT_FROM_40,
-      compulsorySubjects: [isEnglish],
+      compulsorySubjects: [ENGLISH],
       countsRequiredSubjects: true,
     },
   },
@@ -146,7 +154,7 @@ export const SCORING_METHODS: Record<ScoringMethod, ScoringDefinition> = {
     formula: {
       scale: PERCENT_FROM_40,
       subjectScales: {MATH: PERCENT_FROM_40_DOUBLED, PHYS_SCI: PERCENT_FROM_40_DOUBLED},
-      compulsorySubjects: [isEnglish],
+      compulsorySubjects: [ENGLISH],
       countsRequiredSubjects: true,
     },
   },
@@ -155,7 +163,7 @@ export const SCORING_METHODS: Record<ScoringMethod, ScoringDefinition> = {
     maximumScore: 600,
     formula: {
       scale: PERCENT,
-      compulsorySubjects: [isHomeLanguage, isLanguage, isMathematics],
+      compulsorySubjects: [HOME_LANGUAGE, SECOND_LANGUAGE, ANY_MATHEMATICS],
       countsRequiredSubjects: true,
     },
   },
@@ -174,14 +182,13 @@ export const SCORING_METHODS: Record<ScoringMethod, ScoringDefinition> = {
     maximumScore: 60,
     formula: {
       scale: PERCENT,
-      subjectScales: {
-        MATH: PERCENT_DOUBLED,
-        TECH_MATH: PERCENT_DOUBLED,
-        PHYS_SCI: PERCENT_DOUBLED,
-        TECH_SCI: PERCENT_DOUBLED,
-      },
+      subjectScales: {MATH: PERCENT_DOUBLED, TECH_MATH: PERCENT_DOUBLED},
       subjectCount: 4,
-      compulsorySubjects: [isEnglish, isMathematics, matchSubjects('PHYS_SCI', 'TECH_SCI')],
+      compulsorySubjects: [
+        ENGLISH,
+        ANY_MATHEMATICS,
+        {isAccepted: matchSubjects('PHYS_SCI', 'TECH_SCI'), scale: PERCENT_DOUBLED},
+      ],
       divisor: 10,
     },
   },
@@ -190,7 +197,7 @@ export const SCORING_METHODS: Record<ScoringMethod, ScoringDefinition> = {
     formula: {
       scale: PERCENT,
       subjectScales: {MATH: PERCENT_DOUBLED, ACC: PERCENT_DOUBLED},
-      compulsorySubjects: [isEnglish, isMathematics, matchSubjects('ACC')],
+      compulsorySubjects: [ENGLISH, ANY_MATHEMATICS, {isAccepted: matchSubjects('ACC')}],
       divisor: 10,
     },
   },

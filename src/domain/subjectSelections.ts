@@ -2,7 +2,7 @@ import type {SubjectCode} from '../api/types';
 import {APS_SUBJECT_COUNT} from './aps';
 import {getPoints, type PointsScale} from './pointsScales';
 import type {ScoringFormula} from './scoringMethods';
-import {isHomeLanguage, isLifeOrientation, type Mark} from './subjects';
+import {isLifeOrientation, type Mark} from './subjects';
 
 /** The subjects that a score counts, each with its scale. */
 export type SubjectSelection = ReadonlyMap<SubjectCode, PointsScale>;
@@ -22,36 +22,30 @@ function listCombinations<Item>(items: Item[], size: number): Item[][] {
   ];
 }
 
-function listCompulsoryAssignments(
-  formula: ScoringFormula,
-  subjectCodes: SubjectCode[],
-): SubjectCode[][] {
-  let assignments: SubjectCode[][] = [[]];
-  for (const isAccepted of formula.compulsorySubjects ?? []) {
-    assignments = assignments.flatMap(assignedCodes => {
-      const candidates = subjectCodes.filter(
-        code => isAccepted(code) && !assignedCodes.includes(code),
-      );
-      return candidates.length === 0
-        ? [assignedCodes]
-        : candidates.map(code => [...assignedCodes, code]);
-    });
-  }
-  return assignments;
+function getSubjectScale(formula: ScoringFormula, subjectCode: SubjectCode): PointsScale {
+  return formula.subjectScales?.[subjectCode] ?? formula.scale;
 }
 
-function createSelection(formula: ScoringFormula, subjectCodes: SubjectCode[]): SubjectSelection {
-  const selection = new Map(
-    subjectCodes.map(code => [code, formula.subjectScales?.[code] ?? formula.scale]),
-  );
-  const homeLanguage = subjectCodes.find(isHomeLanguage);
-  if (formula.homeLanguageScale && homeLanguage) {
-    selection.set(homeLanguage, formula.homeLanguageScale);
+/** Every way to fill the formula's compulsory subjects, with Life Orientation if it counts. */
+function listCompulsorySelections(
+  formula: ScoringFormula,
+  subjectCodes: SubjectCode[],
+): SubjectSelection[] {
+  const {lifeOrientationScale, compulsorySubjects = []} = formula;
+  let selections: SubjectSelection[] = [
+    new Map(lifeOrientationScale ? [['LO', lifeOrientationScale]] : []),
+  ];
+  for (const {isAccepted, scale} of compulsorySubjects) {
+    selections = selections.flatMap(selection => {
+      const candidates = subjectCodes.filter(code => isAccepted(code) && !selection.has(code));
+      return candidates.length === 0
+        ? [selection]
+        : candidates.map(code =>
+            new Map(selection).set(code, scale ?? getSubjectScale(formula, code)),
+          );
+    });
   }
-  if (formula.lifeOrientationScale) {
-    selection.set('LO', formula.lifeOrientationScale);
-  }
-  return selection;
+  return selections;
 }
 
 /** Every choice of counted subjects that `formula` allows. There is always at least one. */
@@ -62,11 +56,13 @@ export function listSubjectSelections(
   const subjectCodes = marks.map(mark => mark.subjectCode).filter(code => !isLifeOrientation(code));
   const optionalCount =
     (formula.subjectCount ?? APS_SUBJECT_COUNT) - (formula.compulsorySubjects?.length ?? 0);
-  return listCompulsoryAssignments(formula, subjectCodes).flatMap(compulsoryCodes => {
-    const remainingCodes = subjectCodes.filter(code => !compulsoryCodes.includes(code));
-    return listCombinations(remainingCodes, optionalCount).map(optionalCodes =>
-      createSelection(formula, [...compulsoryCodes, ...optionalCodes]),
-    );
+  return listCompulsorySelections(formula, subjectCodes).flatMap(compulsorySelection => {
+    const remainingCodes = subjectCodes.filter(code => !compulsorySelection.has(code));
+    return listCombinations(remainingCodes, optionalCount).map(optionalCodes => {
+      const selection = new Map(compulsorySelection);
+      optionalCodes.forEach(code => selection.set(code, getSubjectScale(formula, code)));
+      return selection;
+    });
   });
 }
 

@@ -89,6 +89,12 @@ describe('calculateAdmissionScore', () => {
     expect(calculateAdmissionScore('spu_points', marks)).toBe(4 + 5 + 2);
   });
 
+  it('doubles only one of two science subjects', () => {
+    const marks = buildMarks({PHYS_SCI: 60, TECH_SCI: 50});
+
+    expect(calculateAdmissionScore('cput_method_2', marks)).toBe((2 * 60 + 50) / 10);
+  });
+
   it('does not replace a missing compulsory subject with an elective', () => {
     const marks = buildMarks({...PERCENTS, PHYS_SCI: undefined, GEOG: 55});
 
