@@ -1,8 +1,13 @@
 import type {ScoringMethod, SubjectGroup} from '../api/types';
 import {SCORING_METHODS, type ScoringFormula} from './scoringMethods';
-import {indexMarks, matchGroup} from './subjectMatching';
+import {indexMarks, isGroupMet, type MarksBySubject, matchGroup} from './subjectMatching';
 import type {Mark} from './subjects';
-import {listSubjectSelections, selectMatchableMarks, sumPoints} from './subjectSelections';
+import {
+  listSubjectSelections,
+  selectMatchableMarks,
+  type SubjectSelection,
+  sumPoints,
+} from './subjectSelections';
 
 export type ScoreCalculator = (requiredSubjects: readonly SubjectGroup[]) => number | null;
 
@@ -32,6 +37,19 @@ export function getRequiredPoints(formula: ScoringFormula, minimumScore: number)
   return points;
 }
 
+/** A met option must be counted; failing that, the closest taken option, if there is one. */
+function isGroupCounted(
+  group: SubjectGroup,
+  countedMarks: MarksBySubject,
+  allMarks: MarksBySubject,
+): boolean {
+  if (isGroupMet(group, countedMarks)) {
+    return true;
+  }
+  const {mark} = matchGroup(group, allMarks);
+  return mark === null || countedMarks.has(mark.subjectCode);
+}
+
 /** Does the work that depends only on `marks` once, for use on many courses. */
 export function createScoreCalculator(
   scoringMethod: ScoringMethod,
@@ -41,11 +59,10 @@ export function createScoreCalculator(
   if (!formula) {
     return () => null;
   }
-  const candidates = listSubjectSelections(formula, marks).map(selection => ({
-    score: convertPointsToScore(formula, sumPoints(selection, marks)),
-    matchableMarks: indexMarks(selectMatchableMarks(formula, selection, marks)),
-  }));
-  const scores = candidates.map(candidate => candidate.score);
+  const selections = listSubjectSelections(formula, marks);
+  const calculateScore = (selection: SubjectSelection): number =>
+    convertPointsToScore(formula, sumPoints(selection, marks));
+  const scores = selections.map(calculateScore);
   const highestScore = Math.max(...scores);
   const lowestScore = Math.min(...scores);
   if (!formula.countsRequiredSubjects || highestScore === lowestScore) {
@@ -53,20 +70,17 @@ export function createScoreCalculator(
   }
 
   const allMarks = indexMarks(marks);
-  return requiredSubjects => {
-    let validCandidates = candidates;
-    for (const group of requiredSubjects) {
-      const {isMet, mark} = matchGroup(group, allMarks);
-      if (mark !== null) {
-        validCandidates = validCandidates.filter(
-          ({matchableMarks}) =>
-            mark.subjectCode in matchableMarks ||
-            (isMet && matchGroup(group, matchableMarks).isMet),
-        );
-      }
-    }
-    return Math.max(lowestScore, ...validCandidates.map(candidate => candidate.score));
-  };
+  const candidates = selections
+    .map(selection => ({
+      score: calculateScore(selection),
+      countedMarks: indexMarks(selectMatchableMarks(formula, selection, marks)),
+    }))
+    .sort((left, right) => right.score - left.score);
+  // No candidate fits when a course requires more subjects than the method counts.
+  return requiredSubjects =>
+    candidates.find(({countedMarks}) =>
+      requiredSubjects.every(group => isGroupCounted(group, countedMarks, allMarks)),
+    )?.score ?? lowestScore;
 }
 
 /**

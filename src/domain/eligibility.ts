@@ -9,7 +9,7 @@ import {
   type RequiredPassType,
 } from './passType';
 import {SCORING_METHODS} from './scoringMethods';
-import {indexMarks, type MarksBySubject, matchGroup} from './subjectMatching';
+import {indexMarks, isGroupMet, type MarksBySubject, matchGroup} from './subjectMatching';
 import type {Mark} from './subjects';
 
 export interface ScoreRequirement {
@@ -89,10 +89,10 @@ export function getMinimumScore(course: Course, marksBySubject: MarksBySubject):
   if (course.minAps === null) {
     return null;
   }
-  if (marksBySubject.MATH_LIT) {
+  if (marksBySubject.has('MATH_LIT')) {
     return course.minApsWithMathsLiteracy ?? course.minAps;
   }
-  if (marksBySubject.TECH_MATH) {
+  if (marksBySubject.has('TECH_MATH')) {
     return course.minApsWithTechnicalMaths ?? course.minAps;
   }
   return course.minAps;
@@ -119,41 +119,47 @@ function calculateCourseScore(course: Course, applicant: Applicant): number | nu
   return calculateScore(course.requiredSubjects);
 }
 
-function checkRequirements(course: Course, applicant: Applicant | null): CheckedRequirement[] {
-  const marksBySubject = applicant?.marksBySubject ?? {};
-  const requirements: CheckedRequirement[] = [];
+function calculateShortfall(minimum: number, actual: number | null): number {
+  // Rounding removes the binary error of a difference such as 30.4 - 30.1.
+  return actual === null || actual >= minimum ? 0 : Math.round((minimum - actual) * 100) / 100;
+}
 
-  const minimum = getMinimumScore(course, marksBySubject);
+/** The scope 'unmet' avoids building and then filtering a full list for every course. */
+function checkRequirements(
+  course: Course,
+  applicant: Applicant,
+  score: number | null,
+  minimum: number | null,
+  scope: 'all' | 'unmet',
+): CheckedRequirement[] {
+  const requirements: CheckedRequirement[] = [];
   if (minimum !== null) {
-    const actual = applicant && calculateCourseScore(course, applicant);
-    // Rounding removes the binary error of a difference such as 30.4 - 30.1.
-    const shortfall =
-      actual === null || actual >= minimum ? 0 : Math.round((minimum - actual) * 100) / 100;
-    const isMet = actual === null ? null : actual >= minimum;
-    requirements.push({
-      kind: 'score',
-      method: course.scoringMethod,
-      minimum,
-      actual,
-      shortfall,
-      isMet,
-    });
+    const isMet = score === null ? null : score >= minimum;
+    if (isMet === false || scope === 'all') {
+      const shortfall = calculateShortfall(minimum, score);
+      const method = course.scoringMethod;
+      requirements.push({kind: 'score', method, minimum, actual: score, shortfall, isMet});
+    }
   }
-  for (const group of listSubjectGroups(course)) {
-    const {option, mark, isMet} = matchGroup(group, marksBySubject);
-    requirements.push({kind: 'subject', group, option, mark, isMet: applicant && isMet});
+  const groups = listSubjectGroups(course);
+  // Indexed for the same reason as the loop in isGroupMet.
+  for (let index = 0; index < groups.length; index++) {
+    const group = groups[index] as SubjectGroup;
+    const isMet = isGroupMet(group, applicant.marksBySubject);
+    if (!isMet || scope === 'all') {
+      const {option, mark} = matchGroup(group, applicant.marksBySubject);
+      requirements.push({kind: 'subject', group, option, mark, isMet});
+    }
   }
   const required = REQUIRED_PASS_TYPES[course.qualType];
   if (required) {
-    const actual = applicant && applicant.passType;
-    requirements.push({
-      kind: 'passType',
-      required,
-      actual,
-      isMet: actual && isPassTypeMet(required, actual),
-    });
+    const isMet = isPassTypeMet(required, applicant.passType);
+    if (!isMet || scope === 'all') {
+      requirements.push({kind: 'passType', required, actual: applicant.passType, isMet});
+    }
   }
-  return requirements;
+  // The copy drops the spare capacity that push allocates, which thousands of results would keep.
+  return requirements.length > 0 ? requirements.slice() : requirements;
 }
 
 /** Whether the course has entry rules that its minimum score and subject groups do not express. */
@@ -176,9 +182,7 @@ function evaluateApplicant(course: Course, applicant: Applicant): Eligibility {
   }
   const score = calculateCourseScore(course, applicant);
   const minimumScore = getMinimumScore(course, applicant.marksBySubject);
-  const unmetRequirements = checkRequirements(course, applicant).filter(
-    requirement => requirement.isMet === false,
-  );
+  const unmetRequirements = checkRequirements(course, applicant, score, minimumScore, 'unmet');
 
   let status: EligibilityStatus;
   if (score === null || minimumScore === null || !applicant.isComplete) {
@@ -191,12 +195,22 @@ function evaluateApplicant(course: Course, applicant: Applicant): Eligibility {
   return {status, score, minimumScore, unmetRequirements};
 }
 
+function clearResult(requirement: CheckedRequirement): CheckedRequirement {
+  return requirement.kind === 'passType'
+    ? {...requirement, actual: null, isMet: null}
+    : {...requirement, isMet: null};
+}
+
 /** Lists every requirement, met or not, in the order score, subjects, pass type. */
 export function listRequirements(
   course: Course,
   marks: readonly Mark[] | null,
 ): CheckedRequirement[] {
-  return checkRequirements(course, marks && createApplicant(marks));
+  const applicant = createApplicant(marks ?? []);
+  const score = marks && calculateCourseScore(course, applicant);
+  const minimumScore = getMinimumScore(course, applicant.marksBySubject);
+  const requirements = checkRequirements(course, applicant, score, minimumScore, 'all');
+  return marks ? requirements : requirements.map(clearResult);
 }
 
 export function evaluateCourse(course: Course, marks: readonly Mark[]): Eligibility {

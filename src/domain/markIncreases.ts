@@ -183,6 +183,6 @@ export function findMinimumMarkIncreases(course: Course, marks: Marks): MarkIncr
     targets.reduce((best, target) => (sumPercents(target) < sumPercents(best) ? target : best)),
   );
   return marks
-    .map(mark => createMarkIncrease(mark, (bestTarget[mark.subjectCode] ?? mark).percent))
+    .map(mark => createMarkIncrease(mark, (bestTarget.get(mark.subjectCode) ?? mark).percent))
     .filter(({increase}) => increase > 0);
 }

@@ -11,20 +11,31 @@ interface BandPlan {
   previous: BandPlan | null;
 }
 
+/** The band starts at which `mark` gains points, highest first, until `missingPoints` is reached. */
 function listBandSteps(
   mark: Mark,
   scale: PointsScale,
+  missingPoints: number,
 ): {target: Mark; increase: number; gain: number}[] {
   const steps = [];
   const currentPoints = getPoints(scale, mark.percent);
-  for (let percent = TOP_BAND_PERCENT; percent > mark.percent; percent -= BAND_WIDTH) {
-    steps.push({
-      target: {subjectCode: mark.subjectCode, percent},
-      increase: percent - mark.percent,
-      gain: getPoints(scale, percent) - currentPoints,
-    });
+  let previousGain = 0;
+  for (
+    let percent = BAND_WIDTH;
+    percent <= TOP_BAND_PERCENT && previousGain < missingPoints;
+    percent += BAND_WIDTH
+  ) {
+    const gain = percent > mark.percent ? getPoints(scale, percent) - currentPoints : 0;
+    if (gain > previousGain) {
+      steps.push({
+        target: {subjectCode: mark.subjectCode, percent},
+        increase: percent - mark.percent,
+        gain,
+      });
+      previousGain = gain;
+    }
   }
-  return steps;
+  return steps.reverse();
 }
 
 /** A multiple-choice knapsack: each subject stays, or rises to the start of one higher band. */
@@ -39,7 +50,7 @@ function raiseBandedMarks(
   for (const mark of marks) {
     const scale = selection.get(mark.subjectCode);
     const nextPlans = plans.slice();
-    for (const {target, increase, gain} of scale ? listBandSteps(mark, scale) : []) {
+    for (const {target, increase, gain} of scale ? listBandSteps(mark, scale, missingPoints) : []) {
       for (let points = 1; points <= missingPoints; points++) {
         const previous = plans[points > gain ? points - gain : 0];
         if (!previous) {
@@ -102,22 +113,34 @@ function raiseLinearMarks(
   return missingPoints > 0 ? null : raisedMarks;
 }
 
-/** A mark below its scale's `minPercent` either stays at 0 points or rises to `minPercent`. */
+/**
+ * A mark below its scale's `minPercent` either rises to `minPercent` or, if the other subjects can
+ * reach `requiredPoints` without it, stays at 0 points.
+ */
 function listCutoffChoices(
   marks: readonly Mark[],
   selection: SubjectSelection,
+  requiredPoints: number,
 ): (readonly Mark[])[] {
-  let choices = [marks];
+  const fullMarks = marks.map(({subjectCode}) => ({subjectCode, percent: MAXIMUM_PERCENT}));
+  let choices = [{marks, sparePoints: sumPoints(selection, fullMarks) - requiredPoints}];
   for (const {subjectCode, percent} of marks) {
     const scale = selection.get(subjectCode);
     if (scale?.kind === 'linear' && percent < scale.minPercent) {
-      choices = choices.flatMap(choice => [
-        choice,
-        raiseMark(choice, {subjectCode, percent: scale.minPercent}),
-      ]);
+      const target = {subjectCode, percent: scale.minPercent};
+      choices = choices.flatMap(choice => {
+        const raisedChoice = {
+          marks: raiseMark(choice.marks, target),
+          sparePoints: choice.sparePoints,
+        };
+        const sparePoints = choice.sparePoints - getPoints(scale, MAXIMUM_PERCENT);
+        return sparePoints < 0
+          ? [raisedChoice]
+          : [raisedChoice, {marks: choice.marks, sparePoints}];
+      });
     }
   }
-  return choices;
+  return choices.map(choice => choice.marks);
 }
 
 /** Lists raised copies of `marks` that reach `requiredPoints`, including one with the lowest sum. */
@@ -132,7 +155,7 @@ export function listScoreTargets(
   }
   const targets = [...selection.values()].every(scale => scale.kind === 'banded')
     ? [raiseBandedMarks(marks, selection, missingPoints)]
-    : listCutoffChoices(marks, selection).map(choice =>
+    : listCutoffChoices(marks, selection, requiredPoints).map(choice =>
         raiseLinearMarks(choice, selection, requiredPoints),
       );
   return targets.filter(target => target !== null);

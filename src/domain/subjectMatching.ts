@@ -2,10 +2,10 @@ import type {SubjectCode, SubjectGroup, SubjectOption} from '../api/types';
 import {getLevelMinimumPercent} from './aps';
 import type {Mark} from './subjects';
 
-export type MarksBySubject = Partial<Record<SubjectCode, Mark>>;
+export type MarksBySubject = ReadonlyMap<SubjectCode, Mark>;
 
 export function indexMarks(marks: readonly Mark[]): MarksBySubject {
-  return Object.fromEntries(marks.map(mark => [mark.subjectCode, mark]));
+  return new Map(marks.map(mark => [mark.subjectCode, mark]));
 }
 
 export function getMinimumPercent(option: SubjectOption): number {
@@ -33,12 +33,23 @@ export function selectMissingGroups(
   return groups.filter(group => !group.anyOf.some(isTaken));
 }
 
+export function isGroupMet({anyOf}: SubjectGroup, marksBySubject: MarksBySubject): boolean {
+  // This runs for every option in the catalogue, and for-of is slow without a JIT.
+  for (let index = 0; index < anyOf.length; index++) {
+    const option = anyOf[index] as SubjectOption;
+    const mark = marksBySubject.get(option.subjectCode);
+    if (mark !== undefined && mark.percent >= getMinimumPercent(option)) {
+      return true;
+    }
+  }
+  return false;
+}
+
 export interface GroupMatch {
   /** The taken option with the best margin over its minimum, or the first if none is taken. */
   option: SubjectOption;
   /** The learner's mark for `option`. */
   mark: Mark | null;
-  isMet: boolean;
 }
 
 export function matchGroup(group: SubjectGroup, marksBySubject: MarksBySubject): GroupMatch {
@@ -46,10 +57,9 @@ export function matchGroup(group: SubjectGroup, marksBySubject: MarksBySubject):
   let bestOption = group.anyOf[0] as SubjectOption;
   let bestMark: Mark | null = null;
   let bestMargin = -Infinity;
-  // This runs for every option in the catalogue, and for-of is slow without a JIT.
   for (let index = 0; index < group.anyOf.length; index++) {
     const option = group.anyOf[index] as SubjectOption;
-    const mark = marksBySubject[option.subjectCode];
+    const mark = marksBySubject.get(option.subjectCode);
     if (mark !== undefined) {
       const margin = mark.percent - getMinimumPercent(option);
       if (margin > bestMargin) {
@@ -59,5 +69,5 @@ export function matchGroup(group: SubjectGroup, marksBySubject: MarksBySubject):
       }
     }
   }
-  return {option: bestOption, mark: bestMark, isMet: bestMargin >= 0};
+  return {option: bestOption, mark: bestMark};
 }
