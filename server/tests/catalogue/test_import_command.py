@@ -1,0 +1,48 @@
+import pytest
+from sqlalchemy import select
+from typer.testing import CliRunner
+
+from tsela.catalogue.models import Bursary
+from tsela.cli import cli
+
+BURSARIES_CSV = "key,title,funder,fields,source_note\nkaroo,Karoo Bursary,Trust,any,Test data\n"
+
+
+@pytest.fixture
+def run_import(database_url, tmp_path, monkeypatch):
+    # Outside `server/`, a developer's `.env` cannot supply a REDIS_URL.
+    monkeypatch.chdir(tmp_path)
+    runner = CliRunner(env={"DATABASE_URL": database_url, "REDIS_URL": None})
+
+    def run_command(file_name, *options, content=BURSARIES_CSV):
+        (tmp_path / file_name).write_text(content)
+        return runner.invoke(cli, ["import-catalogue", file_name, *options])
+
+    return run_command
+
+
+@pytest.mark.parametrize(
+    "arguments", [["Tsela-Bursaries (1).csv"], ["new.csv", "--kind", "bursary"]]
+)
+def test_creates_a_draft(run_import, session, arguments):
+    run_import(*arguments)
+
+    assert session.scalar(select(Bursary.status)) == "draft"
+
+
+def test_asks_for_the_kind_if_the_file_name_lacks_it(run_import):
+    assert "pass --kind" in run_import("new.csv").output
+
+
+def test_dry_run_lists_changes_without_writing(run_import, session):
+    result = run_import("bursaries.csv", "--dry-run")
+
+    assert "Create karoo" in result.output
+    assert session.scalar(select(Bursary)) is None
+
+
+def test_duplicate_key_writes_nothing(run_import, session):
+    result = run_import("bursaries.csv", content=BURSARIES_CSV + "Karoo,Again,Trust,any,Test\n")
+
+    assert "row 3, column key, value 'Karoo': key is used by an earlier row" in result.output
+    assert (result.exit_code, session.scalar(select(Bursary))) == (1, None)
