@@ -1,6 +1,6 @@
 import type {ScoringMethod, SubjectGroup} from '../api/types';
 import {SCORING_METHODS, type ScoringFormula} from './scoringMethods';
-import {indexMarks, isGroupMet, type MarksBySubject, matchGroup} from './subjectMatching';
+import {indexMarks, type MarksBySubject, matchGroup} from './subjectMatching';
 import type {Mark} from './subjects';
 import {
   listSubjectSelections,
@@ -43,7 +43,7 @@ function isGroupCounted(
   countedMarks: MarksBySubject,
   allMarks: MarksBySubject,
 ): boolean {
-  if (isGroupMet(group, countedMarks)) {
+  if (matchGroup(group, countedMarks).isMet) {
     return true;
   }
   const {mark} = matchGroup(group, allMarks);

@@ -9,7 +9,7 @@ import {
   type RequiredPassType,
 } from './passType';
 import {SCORING_METHODS} from './scoringMethods';
-import {indexMarks, isGroupMet, type MarksBySubject, matchGroup} from './subjectMatching';
+import {indexMarks, type MarksBySubject, matchGroup} from './subjectMatching';
 import type {Mark} from './subjects';
 
 export interface ScoreRequirement {
@@ -25,7 +25,7 @@ export interface ScoreRequirement {
 export interface SubjectRequirement {
   kind: 'subject';
   group: SubjectGroup;
-  /** The taken option with the best margin over its minimum, or the first if none is taken. */
+  /** The first met option, else the taken option closest to its minimum, else the first option. */
   option: SubjectOption;
   mark: Mark | null;
 }
@@ -142,12 +142,11 @@ function checkRequirements(
     }
   }
   const groups = listSubjectGroups(course);
-  // Indexed for the same reason as the loop in isGroupMet.
+  // Indexed for the same reason as the loop in matchGroup.
   for (let index = 0; index < groups.length; index++) {
     const group = groups[index] as SubjectGroup;
-    const isMet = isGroupMet(group, applicant.marksBySubject);
+    const {option, mark, isMet} = matchGroup(group, applicant.marksBySubject);
     if (!isMet || scope === 'all') {
-      const {option, mark} = matchGroup(group, applicant.marksBySubject);
       requirements.push({kind: 'subject', group, option, mark, isMet});
     }
   }

@@ -10,7 +10,7 @@ import {
   type PassCondition,
   REQUIRED_PASS_TYPES,
 } from './passType';
-import {listScoreTargets} from './scoreTargets';
+import {estimateLowestIncrease, listScoreTargets} from './scoreTargets';
 import {getMinimumPercent, indexMarks, selectTakenOptions} from './subjectMatching';
 import {isLifeOrientation, type Mark, raiseMark} from './subjects';
 import {
@@ -171,17 +171,32 @@ export function findMinimumMarkIncreases(course: Course, marks: Marks): MarkIncr
   }
   const passType = REQUIRED_PASS_TYPES[course.qualType];
   const passConditions = passType ? listPassConditions(passType, marks) : [];
-  const targets = listScoreGoals(course, marks).flatMap(goal =>
-    listLowerBounds(course, marks, passConditions, goal).flatMap(bound =>
-      listScoreTargets(bound, goal.selection, goal.requiredPoints),
-    ),
+  const candidates = listScoreGoals(course, marks).flatMap(goal =>
+    listLowerBounds(course, marks, passConditions, goal).map(bound => ({
+      goal,
+      bound,
+      lowestSum:
+        sumPercents(bound) + estimateLowestIncrease(bound, goal.selection, goal.requiredPoints),
+    })),
   );
-  if (targets.length === 0) {
+  candidates.sort((left, right) => left.lowestSum - right.lowestSum);
+
+  let best: {target: Marks; sum: number} | null = null;
+  for (const {goal, bound, lowestSum} of candidates) {
+    if (best !== null && lowestSum >= best.sum) {
+      break;
+    }
+    for (const target of listScoreTargets(bound, goal.selection, goal.requiredPoints)) {
+      const sum = sumPercents(target);
+      if (best === null || sum < best.sum) {
+        best = {target, sum};
+      }
+    }
+  }
+  if (best === null) {
     return null;
   }
-  const bestTarget = indexMarks(
-    targets.reduce((best, target) => (sumPercents(target) < sumPercents(best) ? target : best)),
-  );
+  const bestTarget = indexMarks(best.target);
   return marks
     .map(mark => createMarkIncrease(mark, (bestTarget.get(mark.subjectCode) ?? mark).percent))
     .filter(({increase}) => increase > 0);

@@ -11,7 +11,7 @@ interface BandPlan {
   previous: BandPlan | null;
 }
 
-/** The band starts at which `mark` gains points, highest first, until `missingPoints` is reached. */
+/** The band starts at which `mark` gains points, lowest first, until `missingPoints` is reached. */
 function listBandSteps(
   mark: Mark,
   scale: PointsScale,
@@ -35,7 +35,7 @@ function listBandSteps(
       previousGain = gain;
     }
   }
-  return steps.reverse();
+  return steps;
 }
 
 /** A multiple-choice knapsack: each subject stays, or rises to the start of one higher band. */
@@ -50,14 +50,15 @@ function raiseBandedMarks(
   for (const mark of marks) {
     const scale = selection.get(mark.subjectCode);
     const nextPlans = plans.slice();
-    for (const {target, increase, gain} of scale ? listBandSteps(mark, scale, missingPoints) : []) {
+    const steps = scale ? listBandSteps(mark, scale, missingPoints) : [];
+    for (const {target, increase, gain} of steps.reverse()) {
       for (let points = 1; points <= missingPoints; points++) {
         const previous = plans[points > gain ? points - gain : 0];
         if (!previous) {
           break;
         }
         const totalIncrease = previous.totalIncrease + increase;
-        // On a tie the later plan wins, which spreads the increase over more subjects.
+        // On a tie the smaller step wins, which spreads the increase over more subjects.
         if (totalIncrease <= (nextPlans[points]?.totalIncrease ?? Infinity)) {
           nextPlans[points] = {totalIncrease, target, previous};
         }
@@ -143,6 +144,65 @@ function listCutoffChoices(
   return choices.map(choice => choice.marks);
 }
 
+/** Sums the cheapest points, as if a subject's bands could be reached in any order. */
+function estimateBandedIncrease(
+  marks: readonly Mark[],
+  selection: SubjectSelection,
+  requiredPoints: number,
+): number {
+  const missingPoints = Math.max(0, requiredPoints - sumPoints(selection, marks));
+  const increasesPerPoint: number[] = [];
+  for (const mark of marks) {
+    const scale = selection.get(mark.subjectCode);
+    let previous = {increase: 0, gain: 0};
+    for (const step of scale ? listBandSteps(mark, scale, missingPoints) : []) {
+      const gain = step.gain - previous.gain;
+      for (let point = 0; point < gain; point++) {
+        increasesPerPoint.push((step.increase - previous.increase) / gain);
+      }
+      previous = step;
+    }
+  }
+  // A typed array sorts numerically without calling a comparator.
+  return new Float64Array(increasesPerPoint)
+    .sort()
+    .subarray(0, missingPoints)
+    .reduce((total, increase) => total + increase, 0);
+}
+
+/** Assumes that no scale has a cutoff and that every increase earns the highest weight. */
+function estimateLinearIncrease(
+  marks: readonly Mark[],
+  selection: SubjectSelection,
+  requiredPoints: number,
+): number {
+  let missingPoints = requiredPoints;
+  let highestWeight = 1;
+  for (const {subjectCode, percent} of marks) {
+    const scale = selection.get(subjectCode);
+    if (scale?.kind === 'linear') {
+      missingPoints -= percent * scale.weight;
+      highestWeight = Math.max(highestWeight, scale.weight);
+    }
+  }
+  return Math.max(0, Math.ceil(missingPoints / highestWeight));
+}
+
+function isBanded(selection: SubjectSelection): boolean {
+  return [...selection.values()].every(scale => scale.kind === 'banded');
+}
+
+/** A quick lower bound on the total increase that reaches `requiredPoints`. */
+export function estimateLowestIncrease(
+  marks: readonly Mark[],
+  selection: SubjectSelection,
+  requiredPoints: number,
+): number {
+  return isBanded(selection)
+    ? estimateBandedIncrease(marks, selection, requiredPoints)
+    : estimateLinearIncrease(marks, selection, requiredPoints);
+}
+
 /** Lists raised copies of `marks` that reach `requiredPoints`, including one with the lowest sum. */
 export function listScoreTargets(
   marks: readonly Mark[],
@@ -153,7 +213,7 @@ export function listScoreTargets(
   if (missingPoints <= 0) {
     return [marks];
   }
-  const targets = [...selection.values()].every(scale => scale.kind === 'banded')
+  const targets = isBanded(selection)
     ? [raiseBandedMarks(marks, selection, missingPoints)]
     : listCutoffChoices(marks, selection, requiredPoints).map(choice =>
         raiseLinearMarks(choice, selection, requiredPoints),

@@ -33,41 +33,34 @@ export function selectMissingGroups(
   return groups.filter(group => !group.anyOf.some(isTaken));
 }
 
-export function isGroupMet({anyOf}: SubjectGroup, marksBySubject: MarksBySubject): boolean {
+export interface GroupMatch {
+  /** The first met option, else the taken option closest to its minimum, else the first option. */
+  option: SubjectOption;
+  /** The learner's mark for `option`. */
+  mark: Mark | null;
+  isMet: boolean;
+}
+
+export function matchGroup({anyOf}: SubjectGroup, marksBySubject: MarksBySubject): GroupMatch {
+  // The API schema requires at least one option.
+  let closestOption = anyOf[0] as SubjectOption;
+  let closestMark: Mark | null = null;
+  let smallestGap = 0;
   // This runs for every option in the catalogue, and for-of is slow without a JIT.
   for (let index = 0; index < anyOf.length; index++) {
     const option = anyOf[index] as SubjectOption;
     const mark = marksBySubject.get(option.subjectCode);
-    if (mark !== undefined && mark.percent >= getMinimumPercent(option)) {
-      return true;
-    }
-  }
-  return false;
-}
-
-export interface GroupMatch {
-  /** The taken option with the best margin over its minimum, or the first if none is taken. */
-  option: SubjectOption;
-  /** The learner's mark for `option`. */
-  mark: Mark | null;
-}
-
-export function matchGroup(group: SubjectGroup, marksBySubject: MarksBySubject): GroupMatch {
-  // The API schema requires at least one option.
-  let bestOption = group.anyOf[0] as SubjectOption;
-  let bestMark: Mark | null = null;
-  let bestMargin = -Infinity;
-  for (let index = 0; index < group.anyOf.length; index++) {
-    const option = group.anyOf[index] as SubjectOption;
-    const mark = marksBySubject.get(option.subjectCode);
     if (mark !== undefined) {
-      const margin = mark.percent - getMinimumPercent(option);
-      if (margin > bestMargin) {
-        bestOption = option;
-        bestMark = mark;
-        bestMargin = margin;
+      const gap = getMinimumPercent(option) - mark.percent;
+      if (gap <= 0) {
+        return {option, mark, isMet: true};
+      }
+      if (closestMark === null || gap < smallestGap) {
+        closestOption = option;
+        closestMark = mark;
+        smallestGap = gap;
       }
     }
   }
-  return {option: bestOption, mark: bestMark};
+  return {option: closestOption, mark: closestMark, isMet: false};
 }
