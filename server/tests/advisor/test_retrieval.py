@@ -91,6 +91,13 @@ def test_draft_bursary_is_not_offered_as_funding(fetch_record_ids, add_record):
     assert fetch_record_ids("i need a bursary") == []
 
 
+def test_local_bursary_is_not_offered_for_study_abroad(fetch_record_ids, add_record):
+    add_record("bursary", is_featured=True)
+    abroad_id = add_record("bursary", eligibility="You will study abroad")
+
+    assert fetch_record_ids("funding to study overseas") == [abroad_id]
+
+
 def test_edit_is_searchable_immediately(fetch_record_ids, session):
     institution = create_record(session, "institution")
     fetch_record_ids("kru")

@@ -39,6 +39,10 @@ class SearchQuery:
     def has_topic(self) -> bool:
         return SearchTerm() in self.terms.values()
 
+    def is_about_abroad(self) -> bool:
+        is_location_abroad = any(location.province is None for location in self.locations)
+        return is_location_abroad or InstitutionType.ABROAD in self.institution_types
+
     def add_term(self, phrase: str, term: SearchTerm) -> None:
         if len(self.terms) < MAX_TERM_COUNT:
             self.terms.setdefault(phrase, term)
@@ -108,11 +112,13 @@ def classify_term(phrase: str, lexicon: Lexicon) -> SearchTerm:
     """A topic is searched everywhere. A phrase that only qualifies it counts for less."""
     if phrase in lexicon.institution_ids or phrase in lexicon.locations:
         return SearchTerm(QUALIFIER_WEIGHT, GUIDES | {RecordKind.BURSARY})
+    if vocabulary.INSTITUTION_TYPES.get(phrase) is InstitutionType.ABROAD:
+        return SearchTerm(searched_kinds=GUIDES | {RecordKind.BURSARY})
     if phrase in vocabulary.QUALIFICATION_TYPES:
         return SearchTerm(QUALIFIER_WEIGHT)
     if phrase in vocabulary.KINDS:
         return SearchTerm(QUALIFIER_WEIGHT, GUIDES)
-    if phrase in vocabulary.SCHOOLING_PHRASES or phrase in vocabulary.INSTITUTION_TYPES:
+    if phrase in vocabulary.CIRCUMSTANCE_PHRASES or phrase in vocabulary.INSTITUTION_TYPES:
         return SearchTerm(searched_kinds=GUIDES)
     if phrase in vocabulary.SAVED_ITEM_PHRASES:
         return SearchTerm(searched_kinds=frozenset())

@@ -2,7 +2,7 @@
 
 import hmac
 from dataclasses import dataclass
-from datetime import date, datetime, time, timedelta, timezone
+from datetime import date, datetime, time, timedelta
 from uuid import UUID
 
 from sqlalchemy import delete, update
@@ -13,9 +13,9 @@ from tsela.advisor.models import QuotaCounter
 from tsela.context import AppContext
 from tsela.errors import ApiError, ErrorCode
 from tsela.settings import Settings
+from tsela.time_zone import SAST
 
 DAILY_MESSAGE_LIMIT = 30
-SAST = timezone(timedelta(hours=2))
 ONE_DAY = timedelta(days=1)
 
 

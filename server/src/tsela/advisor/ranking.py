@@ -24,6 +24,9 @@ from tsela.catalogue.service import build_published_filter
 MAX_RECORD_COUNT = 6
 MIN_SCORE = 0.15
 MIN_SHARE_OF_TOP_SCORE = 0.25
+REQUESTED_KIND_FACTOR = 1.3
+# Bursaries are often named after a city or an industry, so they match unrelated questions.
+DEFAULT_KIND_FACTORS = dict.fromkeys(RecordKind, 1.0) | {RecordKind.BURSARY: 0.7}
 # The factors by which a score falls for each selected record of the same kind or institution.
 REPEATED_KIND_FACTOR = 0.75
 REPEATED_INSTITUTION_FACTOR = 0.85
@@ -37,7 +40,8 @@ def rank_records(
     top_score = max([1, *(match.score for match in text_matches)])
     candidates = [replace(match, score=match.score / top_score) for match in text_matches]
     candidates += search_institutions(session, query)
-    if RecordKind.BURSARY in query.kinds:
+    # Most bursaries fund study in South Africa only, so those for abroad must match by text.
+    if RecordKind.BURSARY in query.kinds and not query.is_about_abroad():
         candidates += search_bursaries(session, query, text_matches, today)
     return select_varied_candidates(merge_candidates([*candidates, *saved_items]), query)
 
@@ -80,7 +84,9 @@ def infer_study_fields(session: Session, text_matches: Sequence[Candidate]) -> l
     """Return the commonest field of the five best courses and careers, if there are any."""
     kinds = (RecordKind.COURSE, RecordKind.CAREER)
     matches = sorted(text_matches, key=lambda match: -match.score)
-    record_ids = [match.id for match in matches if match.kind in kinds and match.score > 0.2][:5]
+    record_ids = [match.id for match in matches if match.kind in kinds and match.score > MIN_SCORE][
+        :5
+    ]
     statement = select(Course.field).where(Course.id.in_(record_ids))
     fields = session.scalars(
         statement.union_all(select(Career.field).where(Career.id.in_(record_ids)))
@@ -105,7 +111,7 @@ def select_varied_candidates(
     top_score = max((candidate.score for candidate in candidates), default=0)
     min_score = max(MIN_SCORE, min(top_score, 1) * MIN_SHARE_OF_TOP_SCORE)
     remaining = [candidate for candidate in candidates if candidate.score >= min_score]
-    kind_factors = {kind: 1.3 if kind in query.kinds else 1 for kind in RecordKind}
+    kind_factors = DEFAULT_KIND_FACTORS | dict.fromkeys(query.kinds, REQUESTED_KIND_FACTOR)
     institution_counts: Counter[UUID | None] = Counter()
 
     def compute_priority(candidate: Candidate) -> float:

@@ -29,7 +29,7 @@ from tsela.advisor.models import SEARCH_VECTORS
 from tsela.advisor.query import SearchQuery
 from tsela.advisor.record_facts import POSTGRADUATE_TYPES
 from tsela.advisor.vocabulary import SYNONYMS
-from tsela.catalogue.enums import InstitutionType, RecordKind
+from tsela.catalogue.enums import RecordKind
 from tsela.catalogue.models import Career, CareerCourse, Course, Institution
 from tsela.catalogue.record_types import RECORD_TYPES
 from tsela.catalogue.service import build_published_filter
@@ -142,7 +142,7 @@ def build_location_filter(query: SearchQuery) -> ColumnElement[bool]:
 
 def build_institution_factor(query: SearchQuery) -> ColumnElement[float]:
     provinces = [location.province for location in query.locations if location.province]
-    abroad_factor = 1.5 if InstitutionType.ABROAD in query.institution_types else 0.7
+    abroad_factor = 1.5 if query.is_about_abroad() else 0.7
     location_factor = case(
         (Institution.id.in_(query.institution_ids), 2.5),
         (build_location_filter(query), 2.0),

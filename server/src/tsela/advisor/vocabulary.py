@@ -21,14 +21,21 @@ def index_by_phrase(table: Mapping[str, list[str]], key_type: type[KeyT]) -> dic
 
 TABLES = tomllib.loads(files("tsela.advisor").joinpath("vocabulary.toml").read_text("utf-8"))
 STOP_WORDS: frozenset[str] = frozenset(TABLES["stop_words"].split())
-SYNONYMS: dict[str, list[str]] = TABLES["synonyms"]
+SUBJECT_PHRASES = {
+    f"{prefix} {subject}": [subject]
+    for prefix in TABLES["phrases"]["subject_prefixes"]
+    for subject in TABLES["phrases"]["subjects"]
+}
+SYNONYMS: dict[str, list[str]] = TABLES["synonyms"] | SUBJECT_PHRASES
 SPELLINGS = index_by_phrase(TABLES["spellings"], str)
 KINDS = index_by_phrase(TABLES["kinds"], RecordKind)
 QUALIFICATION_TYPES = index_by_phrase(TABLES["qualification_types"], QualificationType)
 INSTITUTION_TYPES = index_by_phrase(TABLES["institution_types"], InstitutionType)
 SAVED_ITEM_PHRASES: frozenset[str] = frozenset(TABLES["phrases"]["saved_items"])
-SCHOOLING_PHRASES: frozenset[str] = frozenset(TABLES["phrases"]["schooling"])
-KNOWN_PHRASES = SCHOOLING_PHRASES.union(
+CIRCUMSTANCE_PHRASES: frozenset[str] = frozenset(
+    [*TABLES["phrases"]["circumstances"], *SUBJECT_PHRASES]
+)
+KNOWN_PHRASES = CIRCUMSTANCE_PHRASES.union(
     SYNONYMS, KINDS, QUALIFICATION_TYPES, INSTITUTION_TYPES, SAVED_ITEM_PHRASES
 )
 
