@@ -154,6 +154,12 @@ def test_synonym_finds_the_catalogue_name(fetch_record_ids, add_record):
     assert fetch_record_ids("i wanna be a doctor") == [course_id]
 
 
+def test_activity_finds_its_worker(fetch_record_ids, add_record):
+    career_id = add_record("career", title="Welder")
+
+    assert fetch_record_ids("welding") == [career_id]
+
+
 def test_school_subject_does_not_match_a_course_name(fetch_record_ids, add_record):
     add_record("course", name="BSc Mathematics")
 

@@ -15,6 +15,7 @@ HISTORY_QUESTION_COUNT = 3
 CONTEXT_WEIGHT = 0.5
 SAVED_ITEM_WEIGHT = 0.25
 QUALIFIER_WEIGHT = 0.5
+CIRCUMSTANCE_WEIGHT = 0.7
 
 ALL_KINDS = frozenset(RecordKind)
 GUIDES = frozenset({RecordKind.RESOURCE})
@@ -119,7 +120,7 @@ def classify_term(phrase: str, lexicon: Lexicon) -> SearchTerm:
     if phrase in vocabulary.KINDS:
         return SearchTerm(QUALIFIER_WEIGHT, GUIDES)
     if phrase in vocabulary.CIRCUMSTANCE_PHRASES or phrase in vocabulary.INSTITUTION_TYPES:
-        return SearchTerm(searched_kinds=GUIDES)
+        return SearchTerm(CIRCUMSTANCE_WEIGHT, GUIDES)
     if phrase in vocabulary.SAVED_ITEM_PHRASES:
         return SearchTerm(searched_kinds=frozenset())
     return SearchTerm()

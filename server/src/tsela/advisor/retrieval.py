@@ -18,7 +18,8 @@ from tsela.advisor.record_facts import (
     truncate_text,
 )
 from tsela.advisor.schemas import AdvisorRequest, RecordReference
-from tsela.advisor.text_search import Candidate, expand_synonyms
+from tsela.advisor.text_search import Candidate
+from tsela.advisor.vocabulary import expand_synonyms
 from tsela.catalogue.models import CatalogueRecord, Institution, Resource
 from tsela.catalogue.record_types import RECORD_TYPES
 from tsela.catalogue.service import build_published_filter

@@ -28,7 +28,7 @@ from tsela.advisor.lexicon import HOME_COUNTRY
 from tsela.advisor.models import SEARCH_VECTORS
 from tsela.advisor.query import SearchQuery
 from tsela.advisor.record_facts import POSTGRADUATE_TYPES
-from tsela.advisor.vocabulary import SYNONYMS
+from tsela.advisor.vocabulary import expand_synonyms
 from tsela.catalogue.enums import RecordKind
 from tsela.catalogue.models import Career, CareerCourse, Course, Institution
 from tsela.catalogue.record_types import RECORD_TYPES
@@ -119,10 +119,6 @@ def select_all_matches(query: SearchQuery) -> Iterator[Select[Any, Any, Any, Any
                 .join(Course, Course.id == CareerCourse.course_id)
                 .where(is_title_match, build_published_filter(Course))
             )
-
-
-def expand_synonyms(phrase: str) -> list[str]:
-    return [phrase, *SYNONYMS.get(phrase, [])]
 
 
 def build_phrase_table(rows: list[tuple[str, str, float]]) -> CTE:

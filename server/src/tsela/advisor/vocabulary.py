@@ -72,3 +72,9 @@ def split_phrases(words: Sequence[str], known_phrases: Container[str]) -> Iterat
         end = next((end for end in ends if " ".join(words[start:end]) in known_phrases), start + 1)
         yield " ".join(words[start:end])
         start = end
+
+
+def expand_synonyms(phrase: str) -> list[str]:
+    # The stemmer does not relate an activity to its worker, such as "plumbing" to "plumber".
+    worker_noun = re.sub(r"(?<=\w{4})ing$", "er", phrase)
+    return list(dict.fromkeys([phrase, worker_noun, *SYNONYMS.get(phrase, [])]))
