@@ -160,6 +160,20 @@ def test_activity_finds_its_worker(fetch_record_ids, add_record):
     assert fetch_record_ids("welding") == [career_id]
 
 
+@pytest.mark.parametrize("message", ["agric", "bsc"])
+def test_abbreviation_finds_the_full_name(fetch_record_ids, add_record, message):
+    course_id = add_record("course", name="Bachelor of Science in Agriculture")
+
+    assert fetch_record_ids(message) == [course_id]
+
+
+def test_negated_topic_is_not_searched(fetch_record_ids, add_record):
+    add_record("career", title="Accountant")
+    career_id = add_record("career", title="Chef")
+
+    assert fetch_record_ids("i dont want to be an accountant, maybe a chef") == [career_id]
+
+
 def test_school_subject_does_not_match_a_course_name(fetch_record_ids, add_record):
     add_record("course", name="BSc Mathematics")
 

@@ -21,6 +21,8 @@ from tsela.catalogue.service import build_published_filter, get_catalogue_versio
 
 HOME_COUNTRY = "South Africa"
 MIN_CORRECTED_WORD_LENGTH = 5
+MIN_COMPLETED_WORD_LENGTH = 4
+MAX_COMPLETION_COUNT = 4
 MIN_SPELLING_SIMILARITY = 0.84
 
 
@@ -46,6 +48,13 @@ class Lexicon:
         candidates = [candidate for candidate in self.title_words if candidate[0] == word[0]]
         matches = get_close_matches(word, candidates, n=1, cutoff=MIN_SPELLING_SIMILARITY)
         return matches[0] if matches else word
+
+    def complete_word(self, prefix: str) -> list[str]:
+        """Return the title words that a clipped word, such as "agric", may stand for."""
+        if len(prefix) < MIN_COMPLETED_WORD_LENGTH:
+            return []
+        words = [word for word in self.title_words if word.startswith(prefix) and word != prefix]
+        return sorted(words)[:MAX_COMPLETION_COUNT]
 
 
 @cached(LRUCache(maxsize=1), key=get_catalogue_version, condition=Condition())

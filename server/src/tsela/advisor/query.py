@@ -1,7 +1,7 @@
 """Turns a question and its context into search terms and preferences."""
 
 from collections import Counter
-from collections.abc import Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass, field, replace
 from uuid import UUID
 
@@ -15,7 +15,7 @@ HISTORY_QUESTION_COUNT = 3
 CONTEXT_WEIGHT = 0.5
 SAVED_ITEM_WEIGHT = 0.25
 QUALIFIER_WEIGHT = 0.5
-CIRCUMSTANCE_WEIGHT = 0.7
+CIRCUMSTANCE_WEIGHT = 0.6
 
 ALL_KINDS = frozenset(RecordKind)
 GUIDES = frozenset({RecordKind.RESOURCE})
@@ -25,6 +25,8 @@ GUIDES = frozenset({RecordKind.RESOURCE})
 class SearchTerm:
     weight: float = 1
     searched_kinds: frozenset[RecordKind] = ALL_KINDS
+    is_topic: bool = False
+    completions: Sequence[str] = ()
 
 
 @dataclass
@@ -38,7 +40,7 @@ class SearchQuery:
     mentions_saved_items: bool = False
 
     def has_topic(self) -> bool:
-        return SearchTerm() in self.terms.values()
+        return any(term.is_topic for term in self.terms.values())
 
     def is_about_abroad(self) -> bool:
         is_location_abroad = any(location.province is None for location in self.locations)
@@ -67,7 +69,7 @@ def build_query(
     questions = [message.content for message in reversed(request.history) if message.role == "user"]
     for question in questions[:HISTORY_QUESTION_COUNT]:
         earlier_query = parse_text(question, lexicon)
-        is_follow_up = not (query.has_topic() or record_title)
+        is_follow_up = not query.has_topic()
         query.add_context_terms(earlier_query, 1 if is_follow_up else CONTEXT_WEIGHT)
         if is_follow_up:
             query.kinds = query.kinds or earlier_query.kinds
@@ -86,14 +88,28 @@ def parse_text(text: str, lexicon: Lexicon) -> SearchQuery:
     query = SearchQuery()
     phrases = vocabulary.split_phrases(vocabulary.normalise_question(text), lexicon.phrases)
     # The most frequent phrases come first, because a long text exceeds MAX_TERM_COUNT.
-    for phrase, _count in Counter(phrases).most_common():
+    for phrase, _count in Counter(drop_negated_phrases(phrases)).most_common():
         if phrase not in lexicon.phrases and len(query.terms) < MAX_TERM_COUNT:
             phrase = lexicon.correct_spelling(phrase)
             phrase = vocabulary.SPELLINGS.get(phrase, phrase)
         add_preferences(query, phrase, lexicon)
-        if len(phrase) > 1 and not phrase.isdigit() and phrase not in vocabulary.STOP_WORDS:
+        if not vocabulary.is_stop_word(phrase):
             query.add_term(phrase, classify_term(phrase, lexicon))
+    if query.is_about_abroad():
+        query.add_term("abroad", classify_term("abroad", lexicon))
     return query
+
+
+def drop_negated_phrases(phrases: Iterable[str]) -> Iterator[str]:
+    """Drop each negation and its object, as "accountant" in "dont want to be an accountant"."""
+    is_negated = False
+    for phrase in phrases:
+        if phrase in vocabulary.NEGATIONS:
+            is_negated = True
+        elif is_negated:
+            is_negated = vocabulary.is_stop_word(phrase)
+        else:
+            yield phrase
 
 
 def add_preferences(query: SearchQuery, phrase: str, lexicon: Lexicon) -> None:
@@ -115,7 +131,7 @@ def classify_term(phrase: str, lexicon: Lexicon) -> SearchTerm:
         return SearchTerm(QUALIFIER_WEIGHT, GUIDES | {RecordKind.BURSARY})
     if vocabulary.INSTITUTION_TYPES.get(phrase) is InstitutionType.ABROAD:
         return SearchTerm(searched_kinds=GUIDES | {RecordKind.BURSARY})
-    if phrase in vocabulary.QUALIFICATION_TYPES:
+    if phrase in vocabulary.QUALIFICATION_TYPES or phrase in vocabulary.DEGREE_ABBREVIATIONS:
         return SearchTerm(QUALIFIER_WEIGHT)
     if phrase in vocabulary.KINDS:
         return SearchTerm(QUALIFIER_WEIGHT, GUIDES)
@@ -123,4 +139,4 @@ def classify_term(phrase: str, lexicon: Lexicon) -> SearchTerm:
         return SearchTerm(CIRCUMSTANCE_WEIGHT, GUIDES)
     if phrase in vocabulary.SAVED_ITEM_PHRASES:
         return SearchTerm(searched_kinds=frozenset())
-    return SearchTerm()
+    return SearchTerm(is_topic=True, completions=lexicon.complete_word(phrase))

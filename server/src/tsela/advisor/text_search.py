@@ -26,7 +26,7 @@ from sqlalchemy.orm import Session
 
 from tsela.advisor.lexicon import HOME_COUNTRY
 from tsela.advisor.models import SEARCH_VECTORS
-from tsela.advisor.query import SearchQuery
+from tsela.advisor.query import SearchQuery, SearchTerm
 from tsela.advisor.record_facts import POSTGRADUATE_TYPES
 from tsela.advisor.vocabulary import expand_synonyms
 from tsela.catalogue.enums import RecordKind
@@ -36,6 +36,7 @@ from tsela.catalogue.service import build_published_filter
 
 CANDIDATES_PER_KIND = 40
 SYNONYM_WEIGHT = 0.9
+COMPLETION_WEIGHT = 0.7
 LINKED_COURSE_WEIGHT = 0.6
 
 
@@ -82,10 +83,10 @@ def select_all_matches(query: SearchQuery) -> Iterator[Select[Any, Any, Any, Any
     """Yield statements with a row of kind, id, term and strength for each matching phrase."""
     for kind, vector in SEARCH_VECTORS.items():
         rows = [
-            (text, phrase, term.weight * (1.0 if phrase == text else SYNONYM_WEIGHT))
+            (text, phrase, term.weight * weight)
             for text, term in query.terms.items()
             if kind in term.searched_kinds
-            for phrase in expand_synonyms(text)
+            for phrase, weight in weigh_alternatives(text, term).items()
         ]
         if not rows:
             continue
@@ -121,6 +122,14 @@ def select_all_matches(query: SearchQuery) -> Iterator[Select[Any, Any, Any, Any
             )
 
 
+def weigh_alternatives(text: str, term: SearchTerm) -> dict[str, float]:
+    return {
+        **dict.fromkeys(term.completions, COMPLETION_WEIGHT),
+        **dict.fromkeys(expand_synonyms(text), SYNONYM_WEIGHT),
+        text: 1.0,
+    }
+
+
 def build_phrase_table(rows: list[tuple[str, str, float]]) -> CTE:
     """Materialised, so that each phrase is parsed once and not for every record."""
     columns = [column("term", Text), column("phrase", Text), column("weight", Double)]
@@ -144,6 +153,7 @@ def build_institution_factor(query: SearchQuery) -> ColumnElement[float]:
         (build_location_filter(query), 2.0),
         (Institution.province.in_(provinces), 1.6),
         (Institution.country != HOME_COUNTRY, abroad_factor),
+        (Institution.id.is_not(None), 0.7 if query.institution_ids or query.locations else 1.0),
         else_=1.0,
     )
     return location_factor * case((Institution.type.in_(query.institution_types), 1.3), else_=1.0)

@@ -26,17 +26,19 @@ SUBJECT_PHRASES = {
     for prefix in TABLES["phrases"]["subject_prefixes"]
     for subject in TABLES["phrases"]["subjects"]
 }
-SYNONYMS: dict[str, list[str]] = TABLES["synonyms"] | SUBJECT_PHRASES
+DEGREE_ABBREVIATIONS: dict[str, list[str]] = TABLES["degree_abbreviations"]
+SYNONYMS: dict[str, list[str]] = TABLES["synonyms"] | DEGREE_ABBREVIATIONS | SUBJECT_PHRASES
 SPELLINGS = index_by_phrase(TABLES["spellings"], str)
 KINDS = index_by_phrase(TABLES["kinds"], RecordKind)
 QUALIFICATION_TYPES = index_by_phrase(TABLES["qualification_types"], QualificationType)
 INSTITUTION_TYPES = index_by_phrase(TABLES["institution_types"], InstitutionType)
+NEGATIONS: frozenset[str] = frozenset(TABLES["phrases"]["negations"])
 SAVED_ITEM_PHRASES: frozenset[str] = frozenset(TABLES["phrases"]["saved_items"])
 CIRCUMSTANCE_PHRASES: frozenset[str] = frozenset(
     [*TABLES["phrases"]["circumstances"], *SUBJECT_PHRASES]
 )
 KNOWN_PHRASES = CIRCUMSTANCE_PHRASES.union(
-    SYNONYMS, KINDS, QUALIFICATION_TYPES, INSTITUTION_TYPES, SAVED_ITEM_PHRASES
+    SYNONYMS, KINDS, QUALIFICATION_TYPES, INSTITUTION_TYPES, SAVED_ITEM_PHRASES, NEGATIONS
 )
 
 # These abbreviations are also ordinary words, so their case or their neighbours decide.
@@ -72,6 +74,11 @@ def split_phrases(words: Sequence[str], known_phrases: Container[str]) -> Iterat
         end = next((end for end in ends if " ".join(words[start:end]) in known_phrases), start + 1)
         yield " ".join(words[start:end])
         start = end
+
+
+def is_stop_word(word: str) -> bool:
+    uninflected_word = re.sub(r"(?<=\w{4})(s|ed|ing)$", "", word)
+    return len(word) == 1 or word.isdigit() or not STOP_WORDS.isdisjoint([word, uninflected_word])
 
 
 def expand_synonyms(phrase: str) -> list[str]:
