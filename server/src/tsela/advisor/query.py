@@ -3,6 +3,7 @@
 from collections import Counter
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass, field, replace
+from itertools import pairwise
 from uuid import UUID
 
 from tsela.advisor import vocabulary
@@ -86,15 +87,20 @@ def build_query(
 
 def parse_text(text: str, lexicon: Lexicon) -> SearchQuery:
     query = SearchQuery()
-    phrases = vocabulary.split_phrases(vocabulary.normalise_question(text), lexicon.phrases)
+    words = vocabulary.normalise_question(text)
+    phrases = list(drop_negated_phrases(vocabulary.split_phrases(words, lexicon.phrases)))
     # The most frequent phrases come first, because a long text exceeds MAX_TERM_COUNT.
-    for phrase, _count in Counter(drop_negated_phrases(phrases)).most_common():
+    for phrase, _count in Counter(phrases).most_common():
         if phrase not in lexicon.phrases and len(query.terms) < MAX_TERM_COUNT:
             phrase = lexicon.correct_spelling(phrase)
             phrase = vocabulary.SPELLINGS.get(phrase, phrase)
         add_preferences(query, phrase, lexicon)
         if not vocabulary.is_stop_word(phrase):
             query.add_term(phrase, classify_term(phrase, lexicon))
+    # Adjacent topic words, such as "red seal", often mean more than each does alone.
+    topics = {phrase for phrase, term in query.terms.items() if term.is_topic}
+    for pair in filter(topics.issuperset, pairwise(phrases)):
+        query.add_term(" ".join(pair), SearchTerm())
     if query.is_about_abroad():
         query.add_term("abroad", classify_term("abroad", lexicon))
     return query

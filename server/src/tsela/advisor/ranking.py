@@ -24,6 +24,7 @@ from tsela.catalogue.service import build_published_filter
 MAX_RECORD_COUNT = 6
 MIN_SCORE = 0.15
 MIN_SHARE_OF_TOP_SCORE = 0.25
+MIN_SHARE_OF_TOP_GUIDE_SCORE = 0.55
 REQUESTED_KIND_FACTOR = 1.3
 # Bursaries are often named after a city or an industry, so they match unrelated questions.
 DEFAULT_KIND_FACTORS = dict.fromkeys(RecordKind, 1.0) | {RecordKind.BURSARY: 0.7}
@@ -35,7 +36,7 @@ REPEATED_INSTITUTION_FACTOR = 0.85
 def rank_records(
     session: Session, query: SearchQuery, saved_items: Sequence[Candidate], today: date
 ) -> list[Candidate]:
-    text_matches = search_text(session, query)
+    text_matches = drop_weak_guides(search_text(session, query))
     # Text scores are scaled to at most 1, so that they are comparable with the other scores.
     top_score = max([1, *(match.score for match in text_matches)])
     candidates = [replace(match, score=match.score / top_score) for match in text_matches]
@@ -44,6 +45,17 @@ def rank_records(
     if RecordKind.BURSARY in query.kinds and not query.is_about_abroad():
         candidates += search_bursaries(session, query, text_matches, today)
     return select_varied_candidates(merge_candidates([*candidates, *saved_items]), query)
+
+
+def drop_weak_guides(matches: Sequence[Candidate]) -> list[Candidate]:
+    """Guides are long, so most questions match a word in several unrelated ones."""
+    scores = [match.score for match in matches if match.kind is RecordKind.RESOURCE]
+    min_score = max(scores, default=0) * MIN_SHARE_OF_TOP_GUIDE_SCORE
+    return [
+        match
+        for match in matches
+        if match.kind is not RecordKind.RESOURCE or match.score >= min_score
+    ]
 
 
 def search_institutions(session: Session, query: SearchQuery) -> list[Candidate]:

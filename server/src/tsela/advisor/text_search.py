@@ -38,6 +38,10 @@ CANDIDATES_PER_KIND = 40
 SYNONYM_WEIGHT = 0.9
 COMPLETION_WEIGHT = 0.7
 LINKED_COURSE_WEIGHT = 0.6
+TITLE_STRENGTH = 0.65
+TEXT_FACTOR = 1.6
+# A guide answers many questions that its title does not name.
+GUIDE_TEXT_FACTOR = 4.5
 
 
 @dataclass(frozen=True)
@@ -92,15 +96,7 @@ def select_all_matches(query: SearchQuery) -> Iterator[Select[Any, Any, Any, Any
             continue
         phrases = build_phrase_table(rows)
         model = RECORD_TYPES[kind].model
-        title_vector = func.ts_filter(vector, literal_column("'{a}'"))
-        is_title_match = title_vector.bool_op("@@")(phrases.c.tsquery)
-        # Stemming conflates words such as "animal" and "animation", so the exact word adds more.
-        exact_bonus = case((func.lower(model.title).contains(phrases.c.phrase), 0.15), else_=0)
-        title_strength = 0.65 + exact_bonus + 0.6 / cast(func.length(title_vector), Double)
-        strength = phrases.c.weight * case(
-            (is_title_match, title_strength),
-            else_=func.least(func.ts_rank(vector, phrases.c.tsquery) * 1.6, 0.5),
-        )
+        strength = build_strength(kind, phrases)
         statement = (
             select(literal(kind.value).label("kind"), model.id, phrases.c.term)
             .join_from(phrases, model, vector.bool_op("@@")(phrases.c.tsquery))
@@ -118,8 +114,30 @@ def select_all_matches(query: SearchQuery) -> Iterator[Select[Any, Any, Any, Any
                 )
                 .join(CareerCourse, CareerCourse.career_id == Career.id)
                 .join(Course, Course.id == CareerCourse.course_id)
-                .where(is_title_match, build_published_filter(Course))
+                .where(build_title_filter(kind, phrases), build_published_filter(Course))
             )
+
+
+def build_strength(kind: RecordKind, phrases: CTE) -> ColumnElement[float]:
+    """Return how well a phrase matches a record: most for a short title, least for long text."""
+    title = func.lower(RECORD_TYPES[kind].model.title)
+    # Stemming conflates words such as "animal" and "animation", so the exact word adds more.
+    exact_bonus = case((title.contains(phrases.c.phrase), 0.15), else_=0)
+    brevity_bonus = 0.6 / cast(func.length(build_title_vector(kind)), Double)
+    text_factor = GUIDE_TEXT_FACTOR if kind is RecordKind.RESOURCE else TEXT_FACTOR
+    text_strength = func.ts_rank(SEARCH_VECTORS[kind], phrases.c.tsquery) * text_factor
+    return phrases.c.weight * case(
+        (build_title_filter(kind, phrases), TITLE_STRENGTH + exact_bonus + brevity_bonus),
+        else_=func.least(text_strength, TITLE_STRENGTH),
+    )
+
+
+def build_title_vector(kind: RecordKind) -> ColumnElement[str]:
+    return func.ts_filter(SEARCH_VECTORS[kind], literal_column("'{a}'"))
+
+
+def build_title_filter(kind: RecordKind, phrases: CTE) -> ColumnElement[bool]:
+    return build_title_vector(kind).bool_op("@@")(phrases.c.tsquery)
 
 
 def weigh_alternatives(text: str, term: SearchTerm) -> dict[str, float]:
