@@ -36,7 +36,7 @@ def test_reads_a_date(text):
         ("30 September", "day, month and year"),
         ("September 2027", "day, month and year"),
         ("31/09/2027", "day, month and year"),
-        ("46660", "day, month and year"),
+        ("46660", "format the cell as a date"),
         ("#N/A", "formula has an error"),
     ],
 )
@@ -56,7 +56,7 @@ def test_refuses_a_rand_amount_with_decimals(text):
         parse_cell(BURSARY, "household_income_max_zar", text)
 
 
-@pytest.mark.parametrize("text", ["3.5", "3,5", "3,50"])
+@pytest.mark.parametrize("text", ["3.5", "3,5", "3,50", "3,5E+00"])
 def test_reads_a_decimal(text):
     assert parse_cell(COURSE, "duration_years", text) == 3.5
 

@@ -54,12 +54,13 @@ def test_reads_a_variant_as_the_clean_file(variant):
 @pytest.mark.parametrize(
     ("content", "cause"),
     [
-        ("", "no header"),
+        ("", "is empty"),
+        ("key,title\na,Tsèla\n".encode("mac_roman"), "save it as CSV UTF-8"),
         ("title,funder\nA,B\n", "no header"),
         ("key,title,Title\n", "'title' appears 2 times"),
         ("key,duration_years\nbsc,3,5\n", "row 2: value '5' has no column header"),
         ('key,title\na,"Open\nb,Next\n', "quotation marks"),
-        (b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1\x00\x00", "CSV file or an unencrypted XLSX"),
+        (b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1\x00\x00", "unencrypted XLSX"),
         (b"PK\x03\x04 truncated", "not a readable XLSX"),
     ],
 )
@@ -81,6 +82,21 @@ def test_reads_the_value_of_a_formatted_cell(value, number_format, expected):
     workbook.active["B2"].number_format = number_format
 
     assert read_cells(save_workbook(workbook))[0]["value"] == expected
+
+
+def test_reads_a_workbook_with_a_merged_title():
+    workbook = build_workbook(["Bursaries"], HEADER, ROW)
+    workbook.active.merge_cells("A1:C1")
+
+    assert read_cells(save_workbook(workbook)) == EXPECTED_CELLS
+
+
+def test_refuses_merged_data_cells():
+    workbook = build_workbook(HEADER, ROW, ROW)
+    workbook.active.merge_cells("B2:B3")
+
+    with pytest.raises(InvalidFileError, match="unmerge the cells B2:B3"):
+        read_cells(save_workbook(workbook))
 
 
 def test_skips_a_sheet_without_records():

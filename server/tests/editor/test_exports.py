@@ -42,21 +42,24 @@ def create_link_path(client):
     return client.post("/editor/exports/bursary/link").json()["path"]
 
 
-@pytest.mark.parametrize(
-    ("delimiter", "save_file"), [("comma", bytes), ("semicolon", bytes), ("comma", save_like_excel)]
-)
-def test_unedited_export_of_the_seed_imports_as_no_change(
-    editor_client, session, delimiter, save_file
-):
+def test_unedited_export_of_the_seed_imports_as_no_change(editor_client, session, subtests):
     seed_catalogue(session)
 
     for kind in RecordKind:
-        export = editor_client.get(f"/editor/exports/{kind}", params={"delimiter": delimiter})
-        preview = upload_table(editor_client, kind, save_file(export.content)).json()["preview"]
-
+        path = f"/editor/exports/{kind}"
         record_count = editor_client.get(get_collection_path(kind)).json()["total"]
-        assert (preview["errors"], preview["updates"]) == ([], [])
-        assert preview["unchangedCount"] == record_count
+        comma_export = editor_client.get(path).content
+        variants = {
+            "comma": comma_export,
+            "semicolon": editor_client.get(path, params={"delimiter": "semicolon"}).content,
+            "saved by Excel": save_like_excel(comma_export),
+        }
+        for variant, content in variants.items():
+            with subtests.test(kind=kind.value, variant=variant):
+                preview = upload_table(editor_client, kind, content).json()["preview"]
+
+                assert (preview["errors"], preview["updates"]) == ([], [])
+                assert preview["unchangedCount"] == record_count > 0
 
 
 def test_starts_with_a_byte_order_mark_and_the_identifying_columns(editor_client):

@@ -199,6 +199,23 @@ def test_fails_a_file_with_an_unknown_column(editor_client):
     assert "column 'deadline' is unknown" in failure["message"]
 
 
+def test_ignores_a_column_added_to_a_complete_export(editor_client, bursary):
+    header, row = editor_client.get("/editor/exports/bursary").text.splitlines()
+
+    job = upload_table(editor_client, "bursary", f"{header},Remarks\n{row},Phoned them").json()
+
+    assert job["preview"]["unchangedCount"] == 1
+
+
+def test_previews_a_move_to_a_draft_institution_as_an_error(editor_client, session):
+    create_record(session, "course", key="bsc")
+    create_record(session, "institution", key="new", status="draft")
+
+    job = upload_table(editor_client, "course", "key,institution_key\nbsc,new\n").json()
+
+    assert [error["column"] for error in job["preview"]["errors"]] == ["institution_key"]
+
+
 def test_fails_a_file_above_50000_rows(editor_client):
     job = upload_table(editor_client, "bursary", build_bursaries_csv(50_001)).json()
 

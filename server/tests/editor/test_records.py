@@ -152,6 +152,15 @@ def test_update_names_the_invalid_field(editor_client, session, kind, values, fi
     assert get_field_errors(response) == [(field, error_type)]
 
 
+def test_refuses_to_move_a_published_course_to_a_draft_institution(editor_client, session):
+    course = create_record(session, "course")
+    institution = create_record(session, "institution", status="draft")
+
+    response = put_fields(editor_client, "course", course, institutionId=str(institution.id))
+
+    assert get_field_errors(response) == [("institutionId", "draft_reference")]
+
+
 def test_acceptance_11_refresh_carries_a_changed_closing_date(
     editor_client, learner_client, session
 ):

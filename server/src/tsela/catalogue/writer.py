@@ -6,7 +6,6 @@ from datetime import UTC, datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from pydantic.alias_generators import to_camel
 from sqlalchemy import ARRAY, Uuid, any_, insert, literal, select, update
 from sqlalchemy.orm import Session
 
@@ -21,8 +20,9 @@ from tsela.catalogue.models import (
     ChangeLogEntry,
     Course,
 )
-from tsela.catalogue.record_types import RECORD_TYPES, RecordType, derive_record_id
-from tsela.errors import ApiError, ErrorCode, FieldError, build_invalid_request_error
+from tsela.catalogue.record_types import RecordType, derive_record_id
+from tsela.catalogue.references import find_reference_error, load_reference_statuses
+from tsela.errors import ApiError, ErrorCode, build_invalid_request_error
 
 ALLOWED_STATUS_CHANGES = {
     (RecordStatus.DRAFT, RecordStatus.PUBLISHED),
@@ -64,14 +64,15 @@ def write_records(
     # Strictly increasing whatever the clock says, so that no change falls behind a cursor.
     changed_at = max(datetime.now(UTC), state.changed_at + timedelta(microseconds=1))
     stored_records = load_records_by_key(session, record_type, [write.key for write in writes])
-    reference_ids = load_reference_ids(session, record_type)
+    reference_statuses = load_reference_statuses(session, record_type)
 
     records = []
     log_entries = []
     for write in writes:
         record = stored_records.get(write.key)
         check_write(record, write)
-        check_references(record_type, write.fields, reference_ids)
+        if error := find_reference_error(record_type, record, write.fields, reference_statuses):
+            raise build_invalid_request_error([error])
         old_values, new_values = diff_record(record_type, record, write)
         if record is None:
             record_id = derive_record_id(record_type.kind, write.key)
@@ -118,13 +119,6 @@ def load_records_by_key(
     return {record.key: record for record in records}
 
 
-def load_reference_ids(session: Session, record_type: RecordType) -> set[UUID]:
-    """Return the ids to which a record of `record_type` may refer."""
-    if record_type.reference is None:
-        return set()
-    return set(session.scalars(select(RECORD_TYPES[record_type.reference.target_kind].model.id)))
-
-
 def check_write(record: CatalogueRecord | None, write: RecordWrite) -> None:
     stored_updated_at = record.updated_at if record else None
     if stored_updated_at != write.expected_updated_at:
@@ -141,21 +135,6 @@ def check_write(record: CatalogueRecord | None, write: RecordWrite) -> None:
             ErrorCode.INVALID_STATUS_CHANGE,
             f"status of {write.key} cannot change from {record.status} to {write.status}",
         )
-
-
-def check_references(record_type: RecordType, fields: RecordFields, known_ids: set[UUID]) -> None:
-    reference = record_type.reference
-    if reference is None:
-        return
-    value = getattr(fields, reference.field_name)
-    for record_id in value if isinstance(value, list) else [value]:
-        if record_id not in known_ids:
-            error = FieldError(
-                field=to_camel(reference.field_name),
-                type="unknown_reference",
-                message=f"no {reference.target_kind} has the id {record_id}",
-            )
-            raise build_invalid_request_error([error])
 
 
 def diff_record(

@@ -13,10 +13,10 @@ from tsela.catalogue.importing.escaping import unescape_text
 from tsela.catalogue.importing.rows import InvalidRowsError, RowError, RowParser
 from tsela.catalogue.importing.table import KEY_COLUMN, TableRow
 from tsela.catalogue.record_types import RecordType
+from tsela.catalogue.references import load_reference_statuses
 from tsela.catalogue.writer import (
     RecordWrite,
     load_records_by_key,
-    load_reference_ids,
     write_records,
 )
 
@@ -45,7 +45,7 @@ def plan_import(
     report_progress: ProgressCallback | None = None,
 ) -> ImportPlan:
     """Compare `rows` with the database. A new key is a draft; an absent column is unchanged."""
-    parser = RowParser(record_type, load_reference_ids(session, record_type))
+    parser = RowParser(record_type, load_reference_statuses(session, record_type))
     plan = ImportPlan(record_type)
     seen_keys: set[str] = set()
 
@@ -59,6 +59,7 @@ def plan_import(
                 check_key(row, key, seen_keys)
                 seen_keys.add(key)
                 fields = parser.parse_row(row, stored_fields)
+                parser.check_references(row, record, fields)
             except InvalidRowsError as error:
                 plan.errors += error.errors
                 continue

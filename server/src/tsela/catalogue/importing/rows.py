@@ -10,7 +10,9 @@ from pydantic.alias_generators import to_snake
 from tsela.catalogue.fields import RecordFields
 from tsela.catalogue.importing.cells import get_field_names_by_column, parse_cell
 from tsela.catalogue.importing.table import KEY_COLUMN, InvalidFileError, TableRow
+from tsela.catalogue.models import CatalogueRecord
 from tsela.catalogue.record_types import RecordType, Reference, derive_record_id
+from tsela.catalogue.references import ReferenceStatuses, find_reference_error
 
 
 @dataclass(frozen=True)
@@ -32,24 +34,20 @@ class InvalidRowsError(Exception):
 
 
 class RowParser:
-    def __init__(self, record_type: RecordType, reference_ids: set[UUID]) -> None:
+    def __init__(self, record_type: RecordType, reference_statuses: ReferenceStatuses) -> None:
         self._record_type = record_type
-        self._reference_ids = reference_ids
+        self._reference_statuses = reference_statuses
         self._field_names = get_field_names_by_column(record_type)
         self._columns = {name: column for column, name in self._field_names.items()}
         self._empty_values = {name: parse_cell(record_type, name, "") for name in self._columns}
 
     def parse_row(self, row: TableRow, stored_fields: RecordFields | None) -> RecordFields:
+        self._check_columns(row)
         values: dict[str, object] = dict(stored_fields or self._empty_values)
         messages: dict[str, str] = {}
         for column, text in row.cells.items():
-            if column == KEY_COLUMN:
-                continue
             if column not in self._field_names:
-                raise InvalidFileError(
-                    f"{row.file_name}: column {column!r} is unknown; the columns of "
-                    f"{self._record_type.plural_name} are key, {', '.join(self._field_names)}"
-                )
+                continue
             try:
                 values[self._field_names[column]] = self._parse_value(column, text)
             except ValueError as error:
@@ -65,6 +63,23 @@ class RowParser:
             raise InvalidRowsError([RowError(row, *item) for item in messages.items()])
         return fields
 
+    def check_references(
+        self, row: TableRow, stored_record: CatalogueRecord | None, fields: RecordFields
+    ) -> None:
+        statuses = self._reference_statuses
+        if error := find_reference_error(self._record_type, stored_record, fields, statuses):
+            column = self._columns[to_snake(error.field)]
+            raise InvalidRowsError([RowError(row, column, error.message)])
+
+    def _check_columns(self, row: TableRow) -> None:
+        """An unknown column may be a misnamed one, so it is ignored only when none is absent."""
+        unknown_columns = row.cells.keys() - self._field_names.keys() - {KEY_COLUMN}
+        if unknown_columns and self._field_names.keys() - row.cells.keys():
+            raise InvalidFileError(
+                f"{row.file_name}: column {min(unknown_columns)!r} is unknown; remove it or "
+                f"rename it to one of {', '.join(self._field_names)}"
+            )
+
     def _parse_value(self, column: str, text: str) -> object:
         value = parse_cell(self._record_type, self._field_names[column], text)
         reference = self._record_type.reference
@@ -76,6 +91,6 @@ class RowParser:
 
     def _resolve_key(self, reference: Reference, key: str) -> UUID:
         record_id = derive_record_id(reference.target_kind, key.lower())
-        if record_id not in self._reference_ids:
+        if record_id not in self._reference_statuses:
             raise ValueError(f"no {reference.target_kind} has the key {key!r}")
         return record_id

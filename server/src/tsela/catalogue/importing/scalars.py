@@ -12,12 +12,14 @@ DATE_DEFAULTS = (datetime(2000, 1, 1), datetime(2004, 3, 2))  # noqa: DTZ001
 NUMERIC_DATE = re.compile(r"(?P<day>\d{1,2})[-/. ]+(?P<month>\d{1,2})[-/. ]+(?P<year>\d+)")
 NUMBER_DECORATION = re.compile(r"^(?:ZAR|R)|%$|\s", re.IGNORECASE)
 INTEGER = re.compile(r"(?P<digits>[-+]?(?:\d{1,3}(?:,\d{3})+|\d+))(?:[.,]0{1,2})?")
-DECIMAL = re.compile(r"[-+]?\d*[.,]?\d+")
+DECIMAL = re.compile(r"[-+]?\d*[.,]?\d+(?:[eE][-+]?\d+)?")
 
 
 @lru_cache(maxsize=1024)
 def parse_date(text: str) -> date:
     """Read year-month-day if `text` starts with a four-digit year, otherwise day-month-year."""
+    if text.isdigit():
+        raise ValueError("value is a number; format the cell as a date, or write 2027-09-30")
     if match := NUMERIC_DATE.match(text):
         if len(match["year"]) != 4:
             raise ValueError("date is ambiguous without a four-digit year; write it as 2027-09-30")

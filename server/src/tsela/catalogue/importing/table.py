@@ -27,10 +27,12 @@ EXCEL_ROW_COUNT = 1_048_576
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 ENCODINGS = ["utf-8", "windows-1252"]
+BOM_ENCODINGS = ["utf-16le", "utf-16be"]
 DELIMITERS = ",;\t|"
 HEADER_LINE = re.compile(
     rf'(?:^|[{DELIMITERS}])[ "]*{KEY_COLUMN}[ "]*(?:[{DELIMITERS}]|\s*$)', re.I
 )
+MERGED_RANGE = re.compile(rb'mergeCell ref="(?P<range>[A-Z]+\d+:[A-Z]+(?P<last_row>\d+))"')
 # What zipfile, the XML parser and openpyxl raise for a damaged or encrypted workbook.
 WORKBOOK_ERRORS = (
     BadZipFile,
@@ -64,6 +66,8 @@ class TableRow:
 def read_table(file_name: str, content: bytes) -> list[TableRow]:
     if len(content) > MAX_FILE_BYTES:
         raise FileTooLargeError(f"{file_name} exceeds {MAX_FILE_BYTES >> 20} MB")
+    if not content:
+        raise InvalidFileError(f"{file_name} is empty")
     read_file = read_workbook if content.startswith(ZIP_SIGNATURE) else read_csv
     rows = read_file(file_name, content)
     if rows is None:
@@ -75,9 +79,14 @@ def read_table(file_name: str, content: bytes) -> list[TableRow]:
 
 
 def read_csv(file_name: str, content: bytes) -> list[TableRow] | None:
-    text = UnicodeDammit(content, user_encodings=ENCODINGS).unicode_markup
-    if text is None or UNSTORABLE_CHARACTER.search(text):
-        raise InvalidFileError(f"{file_name} must be a CSV file or an unencrypted XLSX workbook")
+    decoded = UnicodeDammit(content, user_encodings=ENCODINGS)
+    text = decoded.unicode_markup or ""
+    if decoded.original_encoding not in ENCODINGS + BOM_ENCODINGS or UNSTORABLE_CHARACTER.search(
+        text
+    ):
+        raise InvalidFileError(
+            f"{file_name} holds bytes that are not text; save it as CSV UTF-8 or unencrypted XLSX"
+        )
     lines = io.StringIO(text, newline=None)
     # Only the header is sniffed, because data rows hold lists and decimal commas.
     header_line = next(filter(HEADER_LINE.search, islice(lines, MAX_HEADER_ROW_NUMBER)), "")
@@ -96,7 +105,9 @@ def read_csv(file_name: str, content: bytes) -> list[TableRow] | None:
 
 def read_workbook(file_name: str, content: bytes) -> list[TableRow] | None:
     try:
-        check_expanded_size(file_name, content)
+        with ZipFile(io.BytesIO(content)) as archive:
+            check_expanded_size(file_name, archive)
+            merged_ranges = find_merged_ranges(archive)
         workbook = load_workbook(io.BytesIO(content), read_only=True, data_only=True)
         with closing(workbook):
             tables = {
@@ -112,15 +123,34 @@ def read_workbook(file_name: str, content: bytes) -> list[TableRow] | None:
         raise InvalidFileError(
             f"{file_name} has several sheets of records ({sheet_names}); keep one"
         )
-    return next(iter(tables.values()), None)
+    rows = next(iter(tables.values()), None)
+    if rows:
+        check_merged_ranges(file_name, merged_ranges, rows)
+    return rows
 
 
-def check_expanded_size(file_name: str, content: bytes) -> None:
+def check_expanded_size(file_name: str, archive: ZipFile) -> None:
     """The declared sizes suffice, because zipfile never reads past them."""
-    with ZipFile(io.BytesIO(content)) as archive:
-        expanded_bytes = sum(member.file_size for member in archive.infolist())
+    expanded_bytes = sum(member.file_size for member in archive.infolist())
     if expanded_bytes > MAX_EXPANDED_WORKBOOK_BYTES:
         raise FileTooLargeError(f"{file_name} expands past {MAX_EXPANDED_WORKBOOK_BYTES >> 20} MB")
+
+
+def find_merged_ranges(archive: ZipFile) -> dict[int, str]:
+    """Return the ranges by their last row number. openpyxl's read-only mode omits them."""
+    return {
+        int(match["last_row"]): match["range"].decode()
+        for name in archive.namelist()
+        if name.startswith("xl/worksheets/")
+        for match in MERGED_RANGE.finditer(archive.read(name))
+    }
+
+
+def check_merged_ranges(file_name: str, ranges: dict[int, str], rows: Sequence[TableRow]) -> None:
+    """All but the first cell of a merged range read as empty, which would clear their fields."""
+    for row in rows:
+        if row.number in ranges:
+            raise InvalidFileError(f"{file_name}: unmerge the cells {ranges[row.number]}")
 
 
 def iterate_sheet_rows(sheet: Any) -> Iterator[list[str]]:
