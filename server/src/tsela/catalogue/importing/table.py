@@ -22,6 +22,7 @@ KEY_COLUMN = "key"
 MAX_FILE_BYTES = 20 * 1024 * 1024
 MAX_EXPANDED_WORKBOOK_BYTES = 100 * 1024 * 1024
 MAX_ROW_COUNT = 50_000
+MAX_COLUMN_COUNT = 100
 MAX_HEADER_ROW_NUMBER = 20
 EXCEL_ROW_COUNT = 1_048_576
 
@@ -171,7 +172,7 @@ def build_rows(file_name: str, cell_rows: Iterable[Sequence[str]]) -> list[Table
     """Return the non-empty rows below the header, or None if there is no header."""
     numbered_rows = enumerate(cell_rows, start=1)
     for _, texts in islice(numbered_rows, MAX_HEADER_ROW_NUMBER):
-        columns = ["_".join(to_snake(text).split()) for text in texts]
+        columns = ["_".join(to_snake(text).split()) for text in texts[:MAX_COLUMN_COUNT]]
         if KEY_COLUMN in columns:
             break
     else:
