@@ -1,0 +1,102 @@
+import type {RecordKind} from '../../api/types';
+import type {Catalogue, RecordByKind} from '../catalogue';
+import {getSearchIndex, normaliseText, type SearchIndex} from './searchIndex';
+import {SHORT_FORMS} from './shortForms';
+import {startsWithOneTypo} from './typos';
+
+const STOP_WORDS = new Set(['and', 'at', 'for', 'in', 'of', 'the']);
+const MIN_TYPO_WORD_LENGTH = 4;
+
+export type SearchResults = {[Kind in RecordKind]: RecordByKind[Kind][]};
+
+/** The substrings of an entry's text, any one of which matches one word of the query. */
+type Term = string[];
+
+function splitQuery(query: string): string[] {
+  const words = normaliseText(query).split(' ').filter(Boolean);
+  const significantWords = words.filter(word => !STOP_WORDS.has(word));
+  return significantWords.length > 0 ? significantWords : words;
+}
+
+function createTerm(word: string): Term {
+  const phrases = SHORT_FORMS.get(word);
+  // A short form matches whole, so that "BA" does not find every "Bachelor".
+  return phrases ? [` ${word} `, ...phrases.map(phrase => ` ${phrase}`)] : [` ${word}`];
+}
+
+function createTypoTerm(word: string, knownWords: string[]): Term {
+  const corrections =
+    word.length < MIN_TYPO_WORD_LENGTH
+      ? []
+      : knownWords.filter(known => startsWithOneTypo(known, word));
+  return [...createTerm(word), ...corrections.map(correction => ` ${correction} `)];
+}
+
+function matchesTerm(text: string, term: Term): boolean {
+  // This runs for every record on each keystroke, where a callback per call doubles the time.
+  for (let index = 0; index < term.length; index += 1) {
+    if (text.includes(term[index]!)) {
+      return true;
+    }
+  }
+  return false;
+}
+
+/** Returns the matching records, those whose title matches more of the terms first. */
+function matchRecords<Item>(index: SearchIndex<Item>, terms: Term[]): Item[] {
+  let entries = index.entries;
+  for (const term of terms) {
+    entries = entries.filter(entry => matchesTerm(entry.text, term));
+  }
+  const recordsByRank: Item[][] = [];
+  for (const {record, title} of entries) {
+    let rank = 0;
+    for (const term of terms) {
+      rank += matchesTerm(title, term) ? 0 : 1;
+    }
+    (recordsByRank[rank] ??= []).push(record);
+  }
+  return recordsByRank.flat();
+}
+
+function searchKind<Kind extends RecordKind>(
+  catalogue: Catalogue,
+  kind: Kind,
+  query: string,
+  allowsTypos: boolean,
+): RecordByKind[Kind][] {
+  const words = splitQuery(query);
+  if (words.length === 0) {
+    return [...catalogue.recordsById[kind].values()];
+  }
+  const index = getSearchIndex(catalogue, kind);
+  return matchRecords(
+    index,
+    words.map(word => (allowsTypos ? createTypoTerm(word, index.words) : createTerm(word))),
+  );
+}
+
+/** Returns the records that match every word of `query` by prefix; all of them if it is blank. */
+export function searchRecords<Kind extends RecordKind>(
+  catalogue: Catalogue,
+  kind: Kind,
+  query: string,
+): RecordByKind[Kind][] {
+  const records = searchKind(catalogue, kind, query, false);
+  return records.length > 0 ? records : searchKind(catalogue, kind, query, true);
+}
+
+/** Searches every kind, and allows typos only when no kind has a match. */
+export function searchCatalogue(catalogue: Catalogue, query: string): SearchResults {
+  const searchAllKinds = (allowsTypos: boolean): SearchResults => ({
+    career: searchKind(catalogue, 'career', query, allowsTypos),
+    course: searchKind(catalogue, 'course', query, allowsTypos),
+    institution: searchKind(catalogue, 'institution', query, allowsTypos),
+    bursary: searchKind(catalogue, 'bursary', query, allowsTypos),
+    resource: searchKind(catalogue, 'resource', query, allowsTypos),
+  });
+  const results = searchAllKinds(false);
+  return Object.values(results).some(records => records.length > 0)
+    ? results
+    : searchAllKinds(true);
+}
