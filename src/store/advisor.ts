@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const advisorReducer = createSlice({
+  name: 'advisor',
+  initialState: {},
+  reducers: {},
+}).reducer;

@@ -1,0 +1,7 @@
+import {createRowSlice} from './rowSlice';
+
+export const {
+  reducer: applicationsReducer,
+  saveRow: saveApplication,
+  deleteRow: deleteApplication,
+} = createRowSlice('application');

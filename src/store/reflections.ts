@@ -1,0 +1,7 @@
+import {createRowSlice} from './rowSlice';
+
+export const {
+  reducer: reflectionsReducer,
+  saveRow: saveReflection,
+  deleteRow: deleteReflection,
+} = createRowSlice('reflection');

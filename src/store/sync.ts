@@ -1,0 +1,3 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const syncReducer = createSlice({name: 'sync', initialState: {}, reducers: {}}).reducer;
