@@ -1,0 +1,24 @@
+import {Component, type ReactNode} from 'react';
+
+interface ErrorBoundaryProps {
+  renderFallback: (retry: () => void) => ReactNode;
+  children: ReactNode;
+}
+
+interface ErrorBoundaryState {
+  hasError: boolean;
+}
+
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
+  state: ErrorBoundaryState = {hasError: false};
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return {hasError: true};
+  }
+
+  render(): ReactNode {
+    return this.state.hasError
+      ? this.props.renderFallback(() => this.setState({hasError: false}))
+      : this.props.children;
+  }
+}
