@@ -5,11 +5,12 @@ const path = require('node:path');
 const LAYERS = [
   ['navigation'],
   ['screens'],
+  ['containers'],
   ['hooks', 'components'],
   ['context'],
   ['services'],
   ['store', 'api'],
-  ['domain', 'theme', 'i18n', 'assets', 'platform'],
+  ['domain', 'theme', 'i18n', 'assets', 'platform/types.ts'],
 ];
 const LEAF_FILES = {navigation: ['./types.ts'], api: ['./types.ts', './schema.d.ts']};
 
@@ -50,6 +51,7 @@ module.exports = {
     'react/react-in-jsx-scope': 'off',
   },
   overrides: [
+    {files: ['dev/preview/*'], rules: {'no-alert': 'off'}},
     {
       files: ['*.mjs', '*.mts'],
       parser: '@typescript-eslint/parser',

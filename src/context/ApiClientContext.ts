@@ -1,0 +1,5 @@
+import type {ApiClient} from '../api/client';
+import {createRequiredContext} from './createRequiredContext';
+
+export const [ApiClientContext, useApiClient] =
+  createRequiredContext<ApiClient>('ApiClientContext');

@@ -1,0 +1,30 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {Landscape} from '../../assets/Landscape';
+import {AppText} from '../../components/AppText';
+import {DetailHeader} from '../../components/DetailHeader';
+import {spacing} from '../../theme';
+
+export function BrandHeader(): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <DetailHeader>
+      <AppText role="heading" variant="display" tone="primary" isCentered style={styles.name}>
+        {t('common.appName')}
+      </AppText>
+      <AppText variant="bodyLarge" tone="neutral" isCentered>
+        {t('common.tagline')}
+      </AppText>
+      <View style={styles.landscape}>
+        <Landscape />
+      </View>
+    </DetailHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: {marginTop: spacing.lg},
+  landscape: {marginHorizontal: -spacing.lg, marginBottom: -spacing.lg},
+});

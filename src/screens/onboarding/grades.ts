@@ -1,1 +1,0 @@
-export const GRADES = [9, 10, 11, 12];

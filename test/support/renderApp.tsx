@@ -1,0 +1,76 @@
+// Renders the real app against the API stub and fake platform services.
+import timers from 'node:timers';
+
+import {notifyManager, timeoutManager} from '@tanstack/react-query';
+import {act, configure, renderAsync, screen} from '@testing-library/react-native';
+
+import App from '../../App';
+import {startApiStub, type ApiStub} from '../../dev/api-stub';
+import type {CatalogueResponse} from '../../src/api/types';
+import {applyCatalogueDelta, indexCatalogue} from '../../src/domain/catalogue';
+import {saveCatalogueCache} from '../../src/services/catalogue/catalogueCache';
+import {buildCatalogueResponse} from '../factories/catalogue';
+import {storeUserData, type UserData} from '../factories/userData';
+import {fakeComponents} from '../fakes/fakeComponents';
+import {createFakeServices} from '../fakes/fakeServices';
+import {setCurrentTime} from './clock';
+
+export interface TestContext {
+  api: ApiStub;
+  services: ReturnType<typeof createFakeServices>;
+}
+
+export interface RenderOptions extends UserData {
+  /** What the server holds. */
+  catalogue?: Partial<CatalogueResponse>;
+  /** Whether the phone already holds the catalogue too. True by default. */
+  isCatalogueCached?: boolean;
+  isOnline?: boolean;
+  now?: string;
+  /** Runs before the first render. */
+  prepare?: (context: TestContext) => unknown;
+}
+
+configure({asyncUtilTimeout: 10_000});
+notifyManager.setNotifyFunction(notify => act(notify));
+// react-query's cache timers would otherwise keep the test process alive for five minutes.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => timers.setTimeout(callback, delay).unref(),
+  clearTimeout: timers.clearTimeout,
+  setInterval: timers.setInterval,
+  clearInterval: timers.clearInterval,
+});
+
+let activeApi: ApiStub | undefined;
+
+afterEach(() => activeApi?.close());
+
+async function launchApp({api, services}: TestContext) {
+  await renderAsync(
+    <App apiBaseUrl={api.baseUrl} services={services} components={fakeComponents} />,
+  );
+  await screen.findAllByRole('heading');
+}
+
+export async function renderApp(options: RenderOptions = {}): Promise<TestContext> {
+  const {isCatalogueCached = true, isOnline = true, now = '2027-01-08T10:00:00+02:00'} = options;
+  setCurrentTime(now);
+  const catalogue = applyCatalogueDelta(null, buildCatalogueResponse(options.catalogue));
+  activeApi = await startApiStub(catalogue);
+  const context = {api: activeApi, services: createFakeServices()};
+
+  context.services.networkMonitor.setOnline(isOnline);
+  await storeUserData(context.services.userStorage, options);
+  if (isCatalogueCached) {
+    await saveCatalogueCache(context.services.catalogueStorage, indexCatalogue(catalogue), now);
+  }
+  await options.prepare?.(context);
+  await launchApp(context);
+  return context;
+}
+
+/** Quits the app, then opens it again on the same storage and server. */
+export async function restartApp(context: TestContext) {
+  await screen.unmountAsync();
+  await launchApp(context);
+}
