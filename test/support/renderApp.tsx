@@ -1,6 +1,4 @@
 // Renders the real app against the API stub and fake platform services.
-import timers from 'node:timers';
-
 import {notifyManager, timeoutManager} from '@tanstack/react-query';
 import {act, configure, renderAsync, screen} from '@testing-library/react-native';
 
@@ -34,11 +32,12 @@ export interface RenderOptions extends UserData {
 configure({asyncUtilTimeout: 10_000});
 notifyManager.setNotifyFunction(notify => act(notify));
 // react-query's cache timers would otherwise keep the test process alive for five minutes.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => timers.setTimeout(callback, delay).unref(),
-  clearTimeout: timers.clearTimeout,
-  setInterval: timers.setInterval,
-  clearInterval: timers.clearInterval,
+timeoutManager.setTimeoutProvider<number>({
+  setTimeout: (callback, delay) =>
+    Number((setTimeout(callback, delay) as unknown as NodeJS.Timeout).unref()),
+  clearTimeout,
+  setInterval,
+  clearInterval,
 });
 
 let activeApi: ApiStub | undefined;
