@@ -1,0 +1,49 @@
+import type {Application, ApplicationStatus, ChecklistItem} from '../api/types';
+
+const NEXT_STATUSES: Record<ApplicationStatus, ApplicationStatus[]> = {
+  planned: ['inProgress', 'withdrawn'],
+  inProgress: ['submitted', 'withdrawn'],
+  submitted: ['accepted', 'rejected', 'withdrawn'],
+  accepted: [],
+  rejected: [],
+  withdrawn: [],
+};
+
+export const APPLICATION_STATUSES = Object.keys(NEXT_STATUSES) as ApplicationStatus[];
+
+export interface StatusGroup {
+  status: ApplicationStatus;
+  applications: Application[];
+}
+
+export function getNextStatuses(status: ApplicationStatus): ApplicationStatus[] {
+  return NEXT_STATUSES[status];
+}
+
+/** A deadline applies only while this is true. */
+export function isAwaitingSubmission({status}: Pick<Application, 'status'>): boolean {
+  return status === 'planned' || status === 'inProgress';
+}
+
+export function countDoneItems(checklist: ChecklistItem[]): number {
+  return checklist.filter(item => item.done).length;
+}
+
+/** Orders by deadline, then title, then id, so that every phone shows the same order. */
+export function sortByDeadline(applications: Application[]): Application[] {
+  return applications
+    .map(application => ({
+      application,
+      key: `${application.deadline} ${application.title.toLowerCase()}\n${application.id}`,
+    }))
+    .sort((left, right) => (left.key < right.key ? -1 : 1))
+    .map(({application}) => application);
+}
+
+/** Returns the non-empty groups in status order, and keeps the order within each. */
+export function groupByStatus(applications: Application[]): StatusGroup[] {
+  return APPLICATION_STATUSES.map(status => ({
+    status,
+    applications: applications.filter(application => application.status === status),
+  })).filter(group => group.applications.length > 0);
+}
