@@ -6,6 +6,7 @@ const ES_MODULE_PACKAGES = [
   '@notifee',
   '@reduxjs',
   '@shopify/flash-list',
+  'character-entities-.*',
   'dom-serializer',
   'domelementtype',
   'domhandler',
@@ -15,6 +16,7 @@ const ES_MODULE_PACKAGES = [
   'immer',
   'react-redux',
   'standard-navigation',
+  'stringify-entities',
 ];
 
 // Workers inherit the variable, so tests do not depend on the machine's time zone.

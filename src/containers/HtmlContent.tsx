@@ -1,0 +1,120 @@
+import RenderHtml, {
+  domNodeToHTMLString,
+  type CustomRendererProps,
+  type MixedStyleRecord,
+  type RenderHTMLProps,
+  type TBlock,
+  type TNode,
+} from '@native-html/render';
+import {useNavigation} from '@react-navigation/native';
+import {memo, useMemo, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+
+import {Card} from '../components/Card';
+import {Icon} from '../components/Icon';
+import {IconTile} from '../components/IconTile';
+import {ListRow} from '../components/ListRow';
+import {useOpenLink} from '../hooks/useOpenLink';
+import type {RootNavigation} from '../navigation/types';
+import {radius, spacing, typography, useTheme, type Theme} from '../theme';
+
+const BLOCK_MARGIN = spacing.md;
+const IGNORED_TAGS = ['img', 'picture'];
+
+function createTagStyles({colors}: Theme): MixedStyleRecord {
+  const heading = {
+    ...typography.title,
+    marginTop: spacing.sm,
+    marginBottom: spacing.sm,
+    color: colors.primaryText,
+  };
+  const subheading = {...typography.subtitle, marginBottom: spacing.xs};
+  const list = {marginBottom: spacing.xs, paddingLeft: spacing.xl};
+  return {
+    // The negative margin cancels the last block's.
+    body: {...typography.bodyLarge, marginBottom: -BLOCK_MARGIN, color: colors.text},
+    p: {marginBottom: BLOCK_MARGIN},
+    h1: heading,
+    h2: heading,
+    h3: subheading,
+    h4: subheading,
+    ul: list,
+    ol: list,
+    li: {marginBottom: spacing.sm, paddingLeft: spacing.xs},
+    a: {color: colors.primaryText, fontWeight: '600', textDecorationLine: 'underline'},
+    strong: {fontWeight: '700'},
+    em: {fontStyle: 'italic'},
+    pre: {marginBottom: BLOCK_MARGIN, whiteSpace: 'pre'},
+    hr: {height: 1, marginBottom: BLOCK_MARGIN, backgroundColor: colors.border},
+    blockquote: {
+      marginBottom: BLOCK_MARGIN,
+      paddingTop: BLOCK_MARGIN,
+      paddingHorizontal: spacing.md,
+      borderLeftWidth: 4,
+      borderLeftColor: colors.primary,
+      borderRadius: radius.control,
+      backgroundColor: colors.tint,
+    },
+  };
+}
+
+function getTextContent(node: TNode): string {
+  return node.type === 'text' ? node.data : node.children.map(getTextContent).join('');
+}
+
+function getColumnHeaders(node: TNode): string[] {
+  return node.tagName === 'th' ? [getTextContent(node)] : node.children.flatMap(getColumnHeaders);
+}
+
+/** A table is too wide for the text column, so it opens on a screen of its own. */
+function TableCard({tnode}: CustomRendererProps<TBlock>): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation<RootNavigation>();
+  return (
+    <Card
+      style={styles.tableCard}
+      onPress={() =>
+        navigation.navigate('GuideTable', {tableHtml: domNodeToHTMLString(tnode.domNode)})
+      }>
+      <ListRow
+        leading={<IconTile icon="table-large" tone="primary" />}
+        title={t('guides.table.open')}
+        subtitle={getColumnHeaders(tnode).filter(Boolean).join(' · ')}
+        trailing={<Icon name="chevron-right" />}
+      />
+    </Card>
+  );
+}
+
+const RENDERERS = {table: TableCard};
+
+/** Shows the server's sanitised HTML as native text. */
+export const HtmlContent = memo(({html}: {html: string}): ReactNode => {
+  const theme = useTheme();
+  const {width} = useWindowDimensions();
+  const openLink = useOpenLink();
+  // RenderHtml parses the document again whenever one of these objects changes.
+  const source = useMemo(() => ({html}), [html]);
+  const tagStyles = useMemo(() => createTagStyles(theme), [theme]);
+  const rendererProps = useMemo<RenderHTMLProps['renderersProps']>(
+    () => ({a: {onPress: (_event, url) => openLink(url)}}),
+    [openLink],
+  );
+  return (
+    <RenderHtml
+      source={source}
+      contentWidth={width - 2 * spacing.lg}
+      tagsStyles={tagStyles}
+      renderers={RENDERERS}
+      renderersProps={rendererProps}
+      ignoredDomTags={IGNORED_TAGS}
+      enableUserAgentStyles={false}
+      enableCSSInlineProcessing={false}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  tableCard: {marginBottom: BLOCK_MARGIN, paddingVertical: spacing.xs},
+});
