@@ -1,9 +1,14 @@
-import {useEffect, useState, type ReactNode} from 'react';
+import {useEffect, useMemo, useState, type ReactNode} from 'react';
+import {useStore} from 'react-redux';
 
-import {createApiClient, type ApiClient} from '../api/client';
-import {useAppDispatch} from '../store/hooks';
-import {setUser} from '../store/session';
+import type {Account} from '../api/types';
+import {subscribeToForeground} from '../platform/appState';
+import {Session} from '../services/session';
+import type {RootState} from '../store';
+import {useAppSelector} from '../store/hooks';
+import {selectUser} from '../store/session';
 import {ApiClientContext} from './ApiClientContext';
+import {createRequiredContext} from './createRequiredContext';
 import {usePlatformServices} from './PlatformContext';
 
 interface SessionProviderProps {
@@ -11,26 +16,43 @@ interface SessionProviderProps {
   children: ReactNode;
 }
 
-/** Reads the token, then provides the API client that sends it. */
+const [SessionContext, useSessionService] = createRequiredContext<Session>('SessionContext');
+
+/** `user` is null for a guest. */
+export function useSession(): {
+  user: Account | null;
+  refreshAccount: () => Promise<void>;
+  signOut: () => void;
+} {
+  const session = useSessionService();
+  const user = useAppSelector(selectUser);
+  const actions = useMemo(
+    () => ({refreshAccount: () => session.refreshAccount(), signOut: () => session.signOut()}),
+    [session],
+  );
+  return {...actions, user};
+}
+
+/** Reads the token, then provides the session and the API client that sends the token. */
 export function SessionProvider({apiBaseUrl, children}: SessionProviderProps): ReactNode {
-  const {tokenStore} = usePlatformServices();
-  const dispatch = useAppDispatch();
-  const [client, setClient] = useState<ApiClient | null>(null);
+  const services = usePlatformServices();
+  const store = useStore<RootState>();
+  const [session] = useState(() => new Session(apiBaseUrl, store, services));
+  const [isRestored, setIsRestored] = useState(false);
 
   useEffect(() => {
-    tokenStore
-      .loadToken()
-      .catch(() => null)
-      .then(token =>
-        setClient(
-          createApiClient({
-            baseUrl: apiBaseUrl,
-            getToken: () => token,
-            onUnauthorized: () => dispatch(setUser(null)),
-          }),
-        ),
-      );
-  }, [apiBaseUrl, dispatch, tokenStore]);
+    session.restoreToken().then(() => {
+      setIsRestored(true);
+      session.refreshAccount();
+    });
+    return subscribeToForeground(isForeground => isForeground && session.refreshAccount());
+  }, [session]);
 
-  return client && <ApiClientContext value={client}>{children}</ApiClientContext>;
+  return (
+    isRestored && (
+      <SessionContext value={session}>
+        <ApiClientContext value={session.client}>{children}</ApiClientContext>
+      </SessionContext>
+    )
+  );
 }

@@ -5,24 +5,47 @@ import type {Account} from '../api/types';
 
 interface SessionState {
   user: Account | null;
+  /** The account that the phone's data belongs to. It remains after a sign-out. */
+  dataOwner: Account | null;
+  /** The session ended without the user's action, and the user has not yet responded. */
+  hasExpired: boolean;
 }
 
-const initialState: SessionState = {user: null};
+const initialState: SessionState = {user: null, dataOwner: null, hasExpired: false};
 
 const slice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    setUser(state, action: PayloadAction<Account | null>) {
-      state.user = action.payload;
+    setUser(_state, {payload: user}: PayloadAction<Account>) {
+      return {user, dataOwner: user, hasExpired: false};
+    },
+    endSession(state) {
+      state.user = null;
+    },
+    expireSession(state) {
+      state.user = null;
+      state.hasExpired = true;
+    },
+    dismissSessionExpiry(state) {
+      state.hasExpired = false;
     },
   },
 });
 
 export const sessionReducer = slice.reducer;
-export const {setUser} = slice.actions;
+export const {setUser, endSession, expireSession, dismissSessionExpiry} = slice.actions;
 
 /** Returns null for a guest. */
 export function selectUser(state: RootState): Account | null {
   return state.session.user;
+}
+
+/** Returns null when nobody has signed in since the phone's data was created. */
+export function selectDataOwner(state: RootState): Account | null {
+  return state.session.dataOwner;
+}
+
+export function selectHasSessionExpired(state: RootState): boolean {
+  return state.session.hasExpired;
 }

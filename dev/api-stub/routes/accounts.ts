@@ -1,9 +1,79 @@
-import type {CatalogueStub, StubRoutes} from '../types';
+import {randomInt, randomUUID} from 'node:crypto';
+
+import type {Account, Schemas} from '../../../src/api/types';
+import {
+  buildErrorResponse,
+  type CatalogueStub,
+  type StubHandler,
+  type StubResponse,
+  type StubRoutes,
+} from '../types';
 
 export interface AccountsStub {
   routes: StubRoutes;
+  /** Creates the account if it is new, and issues a token for it. */
+  createCredentials(email: string): Schemas['SignInResponse'];
+  /** Returns the code in the latest mail to `email`. */
+  getCode(email: string): string;
+  setEditorRole(email: string, isEditor: boolean): void;
+  revokeTokens(): void;
 }
 
 export function createAccountsStub(_catalogue: CatalogueStub): AccountsStub {
-  return {routes: {}};
+  const usersByEmail = new Map<string, Account>();
+  const usersByToken = new Map<string | null, Account>();
+  const codesByEmail = new Map<string, string>();
+
+  function ensureUser(email: string): Account {
+    const user = usersByEmail.get(email) ?? {id: randomUUID(), email, isEditor: false};
+    usersByEmail.set(email, user);
+    return user;
+  }
+
+  function createCredentials(email: string): Schemas['SignInResponse'] {
+    const token = randomUUID();
+    const user = ensureUser(email);
+    usersByToken.set(token, user);
+    return {token, user: {...user}};
+  }
+
+  function requireUser(handleRequest: (user: Account, body: unknown) => StubResponse): StubHandler {
+    return ({token, body}) => {
+      const user = usersByToken.get(token);
+      return user && user === usersByEmail.get(user.email)
+        ? handleRequest(user, body)
+        : buildErrorResponse(401, 'unauthorized');
+    };
+  }
+
+  const routes: StubRoutes = {
+    'POST /auth/request': ({body}) => {
+      const {email} = body as Schemas['SignInCodeRequest'];
+      codesByEmail.set(email, String(randomInt(100_000, 1_000_000)));
+      return {status: 204};
+    },
+    'POST /auth/verify': ({body}) => {
+      const {email, code} = body as Schemas['SignInRequest'];
+      if (code !== codesByEmail.get(email)) {
+        return buildErrorResponse(400, codesByEmail.has(email) ? 'wrong_code' : 'expired_code');
+      }
+      codesByEmail.delete(email);
+      return {body: createCredentials(email)};
+    },
+    'GET /account': requireUser(user => ({body: user})),
+    'DELETE /account': requireUser(user => {
+      usersByEmail.delete(user.email);
+      return {status: 204};
+    }),
+  };
+
+  return {
+    routes,
+    createCredentials,
+    getCode: email => codesByEmail.get(email)!,
+    setEditorRole(email, isEditor) {
+      ensureUser(email).isEditor = isEditor;
+    },
+    revokeTokens: () => usersByToken.clear(),
+  };
 }

@@ -1,3 +1,4 @@
 import type {FeatureRoutes} from '../../navigation/types';
+import {SettingsScreen} from './SettingsScreen';
 
-export const settingsRoutes: FeatureRoutes = {};
+export const settingsRoutes: FeatureRoutes = {Settings: SettingsScreen};
