@@ -85,3 +85,31 @@ export function sortGuidesByAudience(guides: readonly Resource[], role: Role): R
     ...guides.filter(guide => !guide.audience.includes(role)),
   ];
 }
+
+const INSTITUTION_TYPE_RANKS: Record<InstitutionType, number> = {
+  university: 0,
+  tvet: 1,
+  private: 2,
+  abroad: 3,
+  mbaSchool: 4,
+};
+
+/** South African public institutions come first. */
+export function sortInstitutionsByType(institutions: readonly Institution[]): Institution[] {
+  return [...institutions].sort(
+    (left, right) => INSTITUTION_TYPE_RANKS[left.type] - INSTITUTION_TYPE_RANKS[right.type],
+  );
+}
+
+/** Returns the countries to choose from; none unless `filters` select study abroad or MBAs. */
+export function listFilterCountries(
+  institutions: readonly Institution[],
+  {institutionType, qualType}: CourseFilters,
+): string[] {
+  const type = institutionType ?? (qualType === 'mba' ? 'mbaSchool' : null);
+  if (type !== 'abroad' && type !== 'mbaSchool') {
+    return [];
+  }
+  const matches = filterInstitutions(institutions, {institutionType: type});
+  return [...new Set(matches.map(({country}) => country))].sort();
+}

@@ -1,7 +1,21 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-export const compareReducer = createSlice({
+import type {RootState} from '.';
+
+const slice = createSlice({
   name: 'compare',
-  initialState: {},
-  reducers: {},
-}).reducer;
+  initialState: {courseIds: [] as string[]},
+  reducers: {
+    setComparedCourseIds(state, {payload}: PayloadAction<string[]>) {
+      state.courseIds = payload;
+    },
+  },
+});
+
+export const compareReducer = slice.reducer;
+export const {setComparedCourseIds} = slice.actions;
+
+/** Includes the ids of courses that were retired after they were added. */
+export function selectComparedCourseIds(state: RootState): string[] {
+  return state.compare.courseIds;
+}

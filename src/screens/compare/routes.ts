@@ -1,3 +1,4 @@
 import type {FeatureRoutes} from '../../navigation/types';
+import {CompareScreen} from './CompareScreen';
 
-export const compareRoutes: FeatureRoutes = {};
+export const compareRoutes: FeatureRoutes = {Compare: CompareScreen};

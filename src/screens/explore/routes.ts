@@ -1,3 +1,4 @@
 import type {FeatureRoutes} from '../../navigation/types';
+import {ExploreScreen} from './ExploreScreen';
 
-export const exploreRoutes: FeatureRoutes = {};
+export const exploreRoutes: FeatureRoutes = {Explore: ExploreScreen};

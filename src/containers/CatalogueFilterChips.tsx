@@ -1,0 +1,123 @@
+import {useNavigation} from '@react-navigation/native';
+import {Fragment, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Chip} from '../components/Chip';
+import {ChipRow} from '../components/ChipRow';
+import {FilterChip} from '../components/FilterChip';
+import {useCatalogue} from '../context/CatalogueContext';
+import {listFilterCountries} from '../domain/catalogueFilters';
+import type {ExploreFilters} from '../domain/exploreResults';
+import {
+  listFieldOptions,
+  listInstitutionTypeOptions,
+  listProvinceOptions,
+  listQualificationOptions,
+  listTopicOptions,
+} from '../i18n/filterOptions';
+import {selectEligibilityMarks} from '../store/apsResults';
+import {useAppSelector} from '../store/hooks';
+
+export type FilterName =
+  'isQualified' | 'field' | 'qualType' | 'institutionType' | 'province' | 'country' | 'topic';
+
+interface CatalogueFilterChipsProps {
+  names: readonly FilterName[];
+  filters: ExploreFilters;
+  onChange: (filters: ExploreFilters) => void;
+}
+
+export function CatalogueFilterChips({
+  names,
+  filters,
+  onChange,
+}: CatalogueFilterChipsProps): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const hasMarks = useAppSelector(selectEligibilityMarks) !== null;
+  const countries = listFilterCountries(useCatalogue()?.institutions ?? [], filters);
+  const updateFilters = (changes: ExploreFilters): void => onChange({...filters, ...changes});
+
+  function toggleQualified(): void {
+    if (hasMarks || filters.isQualified) {
+      updateFilters({isQualified: !filters.isQualified});
+    } else {
+      navigation.navigate('ApsCalculator');
+    }
+  }
+
+  // A change clears each filter whose chip it hides, or that it contradicts.
+  const chips: Record<FilterName, ReactNode> = {
+    isQualified: (
+      <Chip
+        role="checkbox"
+        label={t('explore.filters.isQualified')}
+        isSelected={filters.isQualified}
+        onPress={toggleQualified}
+      />
+    ),
+    field: (
+      <FilterChip
+        label={t('explore.filters.field')}
+        options={listFieldOptions(t)}
+        value={filters.field ?? null}
+        onChange={field => updateFilters({field})}
+      />
+    ),
+    qualType: (
+      <FilterChip
+        label={t('explore.filters.qualType')}
+        options={listQualificationOptions(t)}
+        value={filters.qualType ?? null}
+        onChange={qualType => updateFilters({qualType, country: null})}
+      />
+    ),
+    institutionType: (
+      <FilterChip
+        label={t('explore.filters.institutionType')}
+        options={listInstitutionTypeOptions(t)}
+        value={filters.institutionType ?? null}
+        onChange={institutionType =>
+          updateFilters({
+            institutionType,
+            country: null,
+            province: institutionType === 'abroad' ? null : filters.province,
+          })
+        }
+      />
+    ),
+    province: filters.institutionType !== 'abroad' && (
+      <FilterChip
+        label={t('explore.filters.province')}
+        options={listProvinceOptions(t)}
+        value={filters.province ?? null}
+        onChange={province => updateFilters({province, country: null})}
+      />
+    ),
+    country: countries.length > 0 && (
+      <FilterChip
+        label={t('explore.filters.country')}
+        options={countries.map(country => ({value: country, label: country}))}
+        value={filters.country ?? null}
+        onChange={country => updateFilters({country, province: null})}
+      />
+    ),
+    topic: (
+      <FilterChip
+        label={t('explore.filters.topic')}
+        options={listTopicOptions(t)}
+        value={filters.topic ?? null}
+        onChange={topic => updateFilters({topic})}
+      />
+    ),
+  };
+  // Active filters come first, and the key scrolls back to them, so that none acts off screen.
+  const activeNames = names.filter(name => filters[name]);
+  return (
+    <ChipRow key={activeNames.join()}>
+      {[...activeNames, ...names.filter(name => !filters[name])].map(name => (
+        <Fragment key={name}>{chips[name]}</Fragment>
+      ))}
+    </ChipRow>
+  );
+}

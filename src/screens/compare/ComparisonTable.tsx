@@ -1,0 +1,175 @@
+import {Fragment, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, useWindowDimensions, View, type ViewProps} from 'react-native';
+
+import type {Course} from '../../api/types';
+import {AppText} from '../../components/AppText';
+import {Card} from '../../components/Card';
+import {IconButton} from '../../components/IconButton';
+import {IconLabel} from '../../components/IconLabel';
+import {Monogram} from '../../components/Monogram';
+import {Pill} from '../../components/Pill';
+import {Touchable} from '../../components/Touchable';
+import {TrackButton} from '../../containers/TrackButton';
+import {useOpenRecord} from '../../hooks/useOpenRecord';
+import {layout, spacing, useTheme} from '../../theme';
+import type {ComparisonCell, ComparisonColumn, ComparisonRow} from './comparisonRows';
+
+// Three columns fit a 320-point screen; with larger text the table scrolls sideways.
+const MIN_COLUMN_WIDTH = 100;
+
+interface ComparisonTableProps {
+  columns: ComparisonColumn[];
+  rows: ComparisonRow[];
+  onRemove: (course: Course) => void;
+}
+
+function TableCell({columnIndex, style, ...props}: ViewProps & {columnIndex: number}): ReactNode {
+  const borderColor = useTheme().colors.border;
+  return (
+    <View
+      {...props}
+      style={[styles.cell, columnIndex > 0 && styles.divided, {borderColor}, style]}
+    />
+  );
+}
+
+function ColumnHeader({
+  course,
+  institution,
+  onRemove,
+}: ComparisonColumn & {onRemove: () => void}): ReactNode {
+  const {t} = useTranslation();
+  const openRecord = useOpenRecord();
+  const names = {course: course.name, institution: institution.name};
+  return (
+    <>
+      <Touchable
+        aria-label={t('compare.open', names)}
+        onPress={() => openRecord({kind: 'course', id: course.id})}
+        style={layout.tightStack}>
+        <Monogram institution={institution} size={40} />
+        <AppText variant="captionStrong">{course.name}</AppText>
+        <AppText variant="caption" tone="neutral">
+          {institution.name}
+        </AppText>
+      </Touchable>
+      <View style={styles.removeButton}>
+        <IconButton
+          icon="close"
+          tone="neutral"
+          label={t('compare.remove', names)}
+          onPress={onRemove}
+        />
+      </View>
+    </>
+  );
+}
+
+function ValueCell({
+  cell,
+  column,
+  columnIndex,
+}: {
+  cell: ComparisonCell;
+  column: ComparisonColumn;
+  columnIndex: number;
+}): ReactNode {
+  const {t} = useTranslation();
+  const {tones} = useTheme();
+  const {text, notes = [], isUnmet, pillTone} = cell;
+  const unmetLabel = t('courses.requirements.unmet');
+  // A screen reader has no column headers, so each cell names its course.
+  const columnLabel = t('compare.open', {
+    course: column.course.name,
+    institution: column.institution.name,
+  });
+  return (
+    <TableCell
+      accessible
+      role="group"
+      aria-label={[text, ...notes, isUnmet && unmetLabel, columnLabel].filter(Boolean).join(', ')}
+      columnIndex={columnIndex}
+      style={[styles.value, isUnmet && {backgroundColor: tones.warning.container}]}>
+      {pillTone ? (
+        <View style={layout.tightRow}>
+          <Pill tone={pillTone} label={text} />
+        </View>
+      ) : (
+        <AppText variant={isUnmet ? 'bodyStrong' : 'body'} tone={isUnmet ? 'warning' : undefined}>
+          {text}
+        </AppText>
+      )}
+      {notes.map(note => (
+        <AppText key={note} variant="caption" tone={isUnmet ? 'warning' : 'neutral'}>
+          {note}
+        </AppText>
+      ))}
+      {isUnmet && <IconLabel icon="alert-circle" tone="warning" label={unmetLabel} />}
+    </TableCell>
+  );
+}
+
+export function ComparisonTable({columns, rows, onRemove}: ComparisonTableProps): ReactNode {
+  const {t} = useTranslation();
+  const {tones} = useTheme();
+  const {width: windowWidth, fontScale} = useWindowDimensions();
+  const width = Math.max(
+    windowWidth - 2 * spacing.lg,
+    columns.length * MIN_COLUMN_WIDTH * fontScale,
+  );
+  return (
+    <ScrollView horizontal style={styles.scrollView} contentContainerStyle={styles.scrollContent}>
+      <Card style={[styles.table, {width}]}>
+        <View style={styles.row}>
+          {columns.map((column, index) => (
+            <TableCell key={column.course.id} columnIndex={index}>
+              <ColumnHeader {...column} onRemove={() => onRemove(column.course)} />
+            </TableCell>
+          ))}
+        </View>
+        {rows.map(({label, cells}) => (
+          <Fragment key={label}>
+            <AppText
+              role="heading"
+              variant="captionStrong"
+              tone="neutral"
+              style={[styles.label, {backgroundColor: tones.neutral.container}]}>
+              {label}
+            </AppText>
+            <View style={styles.row}>
+              {columns.map((column, index) => (
+                <ValueCell
+                  key={column.course.id}
+                  cell={cells[index] ?? {text: t('compare.notListed')}}
+                  column={column}
+                  columnIndex={index}
+                />
+              ))}
+            </View>
+          </Fragment>
+        ))}
+        <View style={styles.row}>
+          {columns.map(({course}, index) => (
+            <TableCell key={course.id} columnIndex={index}>
+              <TrackButton kind="course" refId={course.id} isCompact style={styles.trackButton} />
+            </TableCell>
+          ))}
+        </View>
+      </Card>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: {marginHorizontal: -spacing.lg},
+  scrollContent: {flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.sm},
+  table: {padding: 0, gap: 0, overflow: 'hidden'},
+  row: {flexDirection: 'row'},
+  label: {paddingHorizontal: spacing.sm, paddingVertical: 6},
+  cell: {flex: 1, padding: spacing.sm},
+  divided: {borderLeftWidth: 1},
+  value: {gap: 2},
+  removeButton: {position: 'absolute', top: 0, right: 0},
+  trackButton: {gap: spacing.xs, paddingHorizontal: spacing.xs},
+});

@@ -1,0 +1,89 @@
+import {useDeferredValue, useMemo, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import type {Course} from '../../api/types';
+import {CardList} from '../../components/CardList';
+import {NoResults} from '../../components/NoResults';
+import {SearchField} from '../../components/SearchField';
+import {CatalogueFilterChips, type FilterName} from '../../containers/CatalogueFilterChips';
+import {CatalogueGate} from '../../containers/CatalogueGate';
+import {CourseCard} from '../../containers/recordCards/CourseCard';
+import {ResultsSummary} from '../../containers/ResultsSummary';
+import {Screen} from '../../containers/Screen';
+import {useCatalogue} from '../../context/CatalogueContext';
+import {findRecord} from '../../domain/catalogue';
+import {filterCourses, type CourseFilters} from '../../domain/catalogueFilters';
+import {searchRecords} from '../../domain/search';
+import {useCatalogueRefreshControl} from '../../hooks/useCatalogueRefreshControl';
+import {useEligibility} from '../../hooks/useEligibility';
+import {useScrollReset} from '../../hooks/useScrollReset';
+import type {RootScreenProps} from '../../navigation/types';
+import {layout} from '../../theme';
+
+const FILTER_NAMES: FilterName[] = ['isQualified', 'field', 'qualType', 'province'];
+
+/** Without a query, the courses keep the order of `courseIds`. */
+export function CourseListScreen({route}: RootScreenProps<'CourseList'>): ReactNode {
+  const {title, courseIds} = route.params;
+  const {t} = useTranslation();
+  const catalogue = useCatalogue();
+  const eligibilityByCourseId = useEligibility();
+  const refreshControl = useCatalogueRefreshControl();
+  const [query, setQuery] = useState('');
+  const [filters, setFilters] = useState<CourseFilters>({});
+  const deferredQuery = useDeferredValue(query);
+  const listRef = useScrollReset<Course>(deferredQuery, filters);
+
+  const courses = useMemo(() => {
+    if (catalogue === null) {
+      return [];
+    }
+    const includedIds = new Set(courseIds);
+    const matches =
+      deferredQuery.trim() === ''
+        ? courseIds.flatMap(id => findRecord(catalogue, 'course', id) ?? [])
+        : searchRecords(catalogue, 'course', deferredQuery).filter(({id}) => includedIds.has(id));
+    return filterCourses(catalogue, matches, filters, eligibilityByCourseId);
+  }, [catalogue, courseIds, deferredQuery, filters, eligibilityByCourseId]);
+
+  function clearFilters(): void {
+    setQuery('');
+    setFilters({});
+  }
+
+  return (
+    <Screen
+      title={title}
+      headerControls={
+        <SearchField
+          placeholder={t('explore.search.course')}
+          value={query}
+          onChangeText={setQuery}
+        />
+      }>
+      <CatalogueGate>
+        {() => (
+          <CardList
+            ref={listRef}
+            data={courses}
+            keyExtractor={course => course.id}
+            renderItem={({item}) => <CourseCard course={item} />}
+            refreshControl={refreshControl}
+            ListHeaderComponent={
+              <View style={layout.tightStack}>
+                <CatalogueFilterChips
+                  names={FILTER_NAMES}
+                  filters={filters}
+                  onChange={setFilters}
+                />
+                <ResultsSummary countText={t('catalogue.courseCount', {count: courses.length})} />
+              </View>
+            }
+            ListEmptyComponent={<NoResults onClear={clearFilters} />}
+          />
+        )}
+      </CatalogueGate>
+    </Screen>
+  );
+}

@@ -1,0 +1,116 @@
+import type {TFunction} from 'i18next';
+import {useMemo, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {Course} from '../../api/types';
+import {AppText} from '../../components/AppText';
+import {Card} from '../../components/Card';
+import {EligibilityBadge} from '../../components/EligibilityBadge';
+import {Notice} from '../../components/Notice';
+import {MarksPrompt} from '../../containers/MarksPrompt';
+import {listRequirements, type Eligibility} from '../../domain/eligibility';
+import {findMinimumMarkIncreases} from '../../domain/markIncreases';
+import type {Mark} from '../../domain/subjects';
+import {useEligibility} from '../../hooks/useEligibility';
+import {formatUnmetRequirement} from '../../i18n/admissionText';
+import {formatList} from '../../i18n/format';
+import {formatScoreVariants} from '../../i18n/requirementText';
+import {selectEligibilityMarks} from '../../store/apsResults';
+import {useAppSelector} from '../../store/hooks';
+import {useTheme, type Theme} from '../../theme';
+import {RequirementRow} from './RequirementRow';
+
+function getEdgeColor({status, unmetRequirements}: Eligibility, {colors, tones}: Theme): string {
+  if (unmetRequirements.length === 0) {
+    return tones[status === 'qualified' ? 'success' : 'info'].foreground;
+  }
+  return unmetRequirements.every(({kind}) => kind === 'score')
+    ? colors.accent
+    : tones.danger.foreground;
+}
+
+/** Returns the badge as one heading, or null when it has several parts. */
+function formatBadgeHeading({status, unmetRequirements}: Eligibility, t: TFunction): string | null {
+  const [firstUnmet, ...otherUnmet] = unmetRequirements;
+  if (firstUnmet === undefined) {
+    return t(
+      status === 'qualified' ? 'admission.badge.qualified' : 'admission.badge.checkInstitution',
+    );
+  }
+  return status === 'notQualified' && otherUnmet.length === 0
+    ? formatUnmetRequirement(firstUnmet, t)
+    : null;
+}
+
+function formatCheckReason({score, minimumScore}: Eligibility, t: TFunction): string {
+  if (minimumScore === null) {
+    return t('courses.checkReasons.noMinimum');
+  }
+  return t(
+    score === null ? 'courses.checkReasons.unknownScore' : 'courses.checkReasons.otherRules',
+  );
+}
+
+function MarkIncreasesNotice({course, marks}: {course: Course; marks: Mark[]}): ReactNode {
+  const {t} = useTranslation();
+  const increases = useMemo(() => findMinimumMarkIncreases(course, marks), [course, marks]);
+  if (increases === null || increases.length === 0) {
+    return null;
+  }
+  const steps = increases.map(({subjectCode, increase, targetPercent}) =>
+    t('courses.closestWay.increase', {
+      subject: t(`subjects.${subjectCode}`),
+      increase,
+      targetPercent,
+    }),
+  );
+  return (
+    <Notice
+      tone="warning"
+      icon="trending-up"
+      title={t('courses.closestWay.title')}
+      message={formatList(steps, 'and', t)}
+    />
+  );
+}
+
+export function RequirementsCard({course}: {course: Course}): ReactNode {
+  const {t} = useTranslation();
+  const theme = useTheme();
+  const marks = useAppSelector(selectEligibilityMarks);
+  const eligibility = useEligibility()?.get(course.id);
+  const requirements = listRequirements(course, marks);
+  const dependsOnMarks = requirements.length > 0;
+  const heading = eligibility
+    ? formatBadgeHeading(eligibility, t)
+    : t('courses.requirements.title');
+
+  return (
+    <Card edgeColor={eligibility && getEdgeColor(eligibility, theme)}>
+      <AppText role="heading" variant="title">
+        {heading ?? t('courses.requirements.missing')}
+      </AppText>
+      {eligibility && heading === null && <EligibilityBadge eligibility={eligibility} />}
+      {dependsOnMarks && eligibility?.status === 'checkInstitution' && (
+        <Notice tone="info" message={formatCheckReason(eligibility, t)} />
+      )}
+      {dependsOnMarks && !eligibility && course.minAps === null && (
+        <Notice tone="info" message={t('courses.checkReasons.noMinimum')} />
+      )}
+      {requirements.map((requirement, index) => (
+        <RequirementRow
+          key={index}
+          requirement={requirement}
+          // With marks, the row's minimum is already the variant that applies.
+          notes={requirement.kind === 'score' && !marks ? formatScoreVariants(course, t) : []}
+        />
+      ))}
+      {course.entryRequirements !== null && <AppText>{course.entryRequirements}</AppText>}
+      {dependsOnMarks &&
+        (marks ? <MarkIncreasesNotice course={course} marks={marks} /> : <MarksPrompt />)}
+      <AppText variant="caption" tone="neutral">
+        {t('courses.requirements.noGuarantee')}
+      </AppText>
+    </Card>
+  );
+}
