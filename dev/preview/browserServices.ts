@@ -37,6 +37,7 @@ const consoleNotifier: Notifier = {
     scheduledIds.delete(id);
   },
   getScheduledIds: async () => [...scheduledIds],
+  createChannel: async () => undefined,
   getPermission: async () =>
     (localStorage.getItem(NOTIFICATION_PERMISSION_KEY) ?? 'granted') as NotificationPermission,
   requestPermission: () => consoleNotifier.getPermission(),

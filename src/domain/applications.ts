@@ -1,6 +1,8 @@
 import type {Application, ApplicationStatus, ChecklistItem} from '../api/types';
 
-const NEXT_STATUSES: Record<ApplicationStatus, ApplicationStatus[]> = {
+export type NextStatus = Exclude<ApplicationStatus, 'planned'>;
+
+const NEXT_STATUSES: Record<ApplicationStatus, NextStatus[]> = {
   planned: ['inProgress', 'withdrawn'],
   inProgress: ['submitted', 'withdrawn'],
   submitted: ['accepted', 'rejected', 'withdrawn'],
@@ -16,7 +18,8 @@ export interface StatusGroup {
   applications: Application[];
 }
 
-export function getNextStatuses(status: ApplicationStatus): ApplicationStatus[] {
+/** Returns the allowed moves, the usual one first. */
+export function getNextStatuses(status: ApplicationStatus): NextStatus[] {
   return NEXT_STATUSES[status];
 }
 

@@ -5,7 +5,7 @@ import {getCourseWindow, getExpectedClosingDate, type ApplicationWindow} from '.
 import {findRecord, getCourseInstitution, type Catalogue, type RecordReference} from './catalogue';
 import type {IsoDate} from './dates';
 
-export type TrackingTarget = Pick<Application, 'kind' | 'refId'>;
+type TrackingTarget = Pick<Application, 'kind' | 'refId'>;
 
 /** The fields that a course and a bursary share in the tracker. */
 export interface TrackedRecord extends RecordReference {
@@ -15,7 +15,7 @@ export interface TrackedRecord extends RecordReference {
   window: ApplicationWindow;
 }
 
-export interface CatalogueDeadline {
+interface CatalogueDeadline {
   deadline: IsoDate;
   isDeadlineExpected: boolean;
   catalogueClosesOn: IsoDate;
@@ -74,8 +74,6 @@ export function getChangedClosingDate(
   record: TrackedRecord | null,
 ): IsoDate | null {
   const closesOn = record?.window.closesOn ?? null;
-  const isKnown =
-    closesOn === application.catalogueClosesOn ||
-    (closesOn === application.deadline && !application.isDeadlineExpected);
-  return isAwaitingSubmission(application) && !isKnown ? closesOn : null;
+  const hasChanged = closesOn !== application.catalogueClosesOn;
+  return hasChanged && isAwaitingSubmission(application) ? closesOn : null;
 }

@@ -32,7 +32,7 @@ function formatApplication(
     t(isDeadlineExpected ? 'catalogue.window.expected' : 'tracker.due', {
       date: formatDate(deadline, t),
     }),
-    changedDate !== null && t('tracker.dateChange.message', {date: formatDate(changedDate, t)}),
+    changedDate !== null && t('tracker.export.dateChange', {date: formatDate(changedDate, t)}),
     isNoLongerListed(catalogue, application) && t('catalogue.noLongerListed'),
     ...checklist.map(item => formatChecklistItem(item, t)),
     notes !== '' && t('tracker.export.notes', {notes}),

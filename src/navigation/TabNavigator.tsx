@@ -1,6 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactNode} from 'react';
 
+import {useOpenPressedReminder} from '../hooks/useOpenPressedReminder';
 import {ROUTES} from './routes';
 import {TabBar} from './TabBar';
 import type {TabParamList} from './types';
@@ -8,6 +9,7 @@ import type {TabParamList} from './types';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
+  useOpenPressedReminder();
   return (
     <Tab.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{headerShown: false}}>
       {ROUTES.Home && <Tab.Screen name="Home" component={ROUTES.Home} />}

@@ -21,6 +21,9 @@ export interface Notifier {
   schedule(id: string, fireAt: Date, title: string, body: string): Promise<void>;
   cancel(id: string): Promise<void>;
   getScheduledIds(): Promise<string[]>;
+  /** Creates or renames the category that system settings list. It must precede `schedule`. */
+  createChannel(name: string): Promise<void>;
+  /** Android has no `undetermined`: it reports `denied` until a request is granted. */
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   openSettings(): Promise<void>;

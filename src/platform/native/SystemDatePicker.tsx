@@ -6,6 +6,7 @@ import {Platform} from 'react-native';
 import {BottomSheet} from '../../components/BottomSheet';
 import {Button} from '../../components/Button';
 import {getLocalDate, getLocalInstant} from '../../domain/dates';
+import {useTheme} from '../../theme';
 import type {DatePickerProps} from '../types';
 
 // The result keeps the input's time of day, and no clock change moves noon to another date.
@@ -28,12 +29,14 @@ function AndroidDatePicker({initialDate, onConfirm, onCancel}: DatePickerProps):
 
 function IosDatePicker({title, initialDate, onConfirm, onCancel}: DatePickerProps): ReactNode {
   const {t} = useTranslation();
+  const {colors} = useTheme();
   const [instant, setInstant] = useState(() => getLocalInstant(initialDate, NOON));
   return (
     <BottomSheet title={title} onClose={onCancel}>
       <DateTimePicker
         mode="date"
         display="inline"
+        accentColor={colors.primary}
         value={instant}
         onValueChange={(_event, value) => setInstant(value)}
       />

@@ -14,6 +14,7 @@ import {layout} from '../../theme';
 import {ApsHero} from './ApsHero';
 import {HeroLink} from './HeroLink';
 import {Greeting, HomeActions, SearchButton} from './HomeHeader';
+import {NextDeadlines} from './NextDeadlines';
 import {SHORTCUT_NAMES_BY_ROLE, SHORTCUTS} from './shortcuts';
 
 export function HomeScreen({navigation}: TabScreenProps<'Home'>): ReactNode {
@@ -35,6 +36,7 @@ export function HomeScreen({navigation}: TabScreenProps<'Home'>): ReactNode {
         ) : (
           <ApsHero />
         )}
+        <NextDeadlines />
         <View style={layout.grid}>
           {SHORTCUT_NAMES_BY_ROLE[role].map(name => (
             <TileCard

@@ -1,0 +1,60 @@
+import type {Application, ChecklistItem} from '../api/types';
+import {isAwaitingSubmission} from './applications';
+import type {IsoDate} from './dates';
+
+/** An application's deadline, or a milestone: a checklist item that has a due date. */
+export interface TrackerEvent {
+  /** Starts with the application's id and a colon. */
+  key: string;
+  application: Application;
+  /** Null for the deadline. */
+  milestone: ChecklistItem | null;
+  date: IsoDate;
+  /** Whether the user still has to act by `date`. */
+  isPending: boolean;
+}
+
+export function getDeadlineEvent(application: Application): TrackerEvent {
+  return {
+    key: `${application.id}:deadline`,
+    application,
+    milestone: null,
+    date: application.deadline,
+    isPending: isAwaitingSubmission(application),
+  };
+}
+
+function listMilestoneEvents(application: Application): TrackerEvent[] {
+  const isActive = application.status !== 'rejected' && application.status !== 'withdrawn';
+  return application.checklist.flatMap(milestone =>
+    milestone.dueOn === null
+      ? []
+      : {
+          key: `${application.id}:${milestone.id}`,
+          application,
+          milestone,
+          date: milestone.dueOn,
+          isPending: isActive && !milestone.done,
+        },
+  );
+}
+
+/** Returns every deadline and milestone, earliest first. */
+export function listTrackerEvents(applications: Application[]): TrackerEvent[] {
+  return applications
+    .map(getDeadlineEvent)
+    .concat(applications.flatMap(listMilestoneEvents))
+    .sort((left, right) => Number(left.date > right.date) - Number(left.date < right.date));
+}
+
+/** Splits the deadlines that still apply at `today`, and keeps the order of `applications`. */
+export function partitionDeadlines(
+  applications: Application[],
+  today: IsoDate,
+): {overdue: TrackerEvent[]; upcoming: TrackerEvent[]} {
+  const events = applications.filter(isAwaitingSubmission).map(getDeadlineEvent);
+  return {
+    overdue: events.filter(event => event.date < today),
+    upcoming: events.filter(event => event.date >= today),
+  };
+}

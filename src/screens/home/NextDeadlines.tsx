@@ -1,0 +1,60 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Notice} from '../../components/Notice';
+import {RowGroup} from '../../components/RowGroup';
+import {SectionHeader} from '../../components/SectionHeader';
+import {EmptyTracker} from '../../containers/EmptyTracker';
+import {TrackerEventRow} from '../../containers/TrackerEventRow';
+import {useToday} from '../../context/TodayContext';
+import {partitionDeadlines} from '../../domain/trackerEvents';
+import type {TabScreenProps} from '../../navigation/types';
+import {selectApplications} from '../../store/applications';
+import {useAppSelector} from '../../store/hooks';
+
+const DEADLINE_COUNT = 3;
+
+export function NextDeadlines(): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation<TabScreenProps<'Home'>['navigation']>();
+  const {localDate} = useToday();
+  const applications = useAppSelector(selectApplications);
+  if (applications.length === 0) {
+    return (
+      <EmptyTracker
+        title={t('home.deadlines.emptyTitle')}
+        message={t('home.deadlines.emptyMessage')}
+      />
+    );
+  }
+
+  const {overdue, upcoming} = partitionDeadlines(applications, localDate);
+  const openTracker = (): void => navigation.navigate('Tracker');
+  return (
+    <>
+      <SectionHeader
+        title={t('home.deadlines.title')}
+        action={{label: t('common.seeAll'), onPress: openTracker}}
+      />
+      {overdue.length > 0 && (
+        <Notice
+          tone="danger"
+          icon="calendar-alert"
+          message={t('home.deadlines.overdue', {count: overdue.length})}
+          action={{label: t('home.deadlines.review'), onPress: openTracker}}
+        />
+      )}
+      {upcoming.length > 0 && (
+        <RowGroup>
+          {upcoming.slice(0, DEADLINE_COUNT).map(event => (
+            <TrackerEventRow key={event.key} event={event} />
+          ))}
+        </RowGroup>
+      )}
+      {overdue.length === 0 && upcoming.length === 0 && (
+        <Notice tone="success" icon="check-circle-outline" message={t('home.deadlines.none')} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import {useNavigation} from '@react-navigation/native';
+import type {TFunction} from 'i18next';
+import {memo, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import type {Application} from '../../api/types';
+import {AppText} from '../../components/AppText';
+import {Card} from '../../components/Card';
+import {DaysLeftPill} from '../../components/DaysLeftPill';
+import {IconLabel} from '../../components/IconLabel';
+import {Pill} from '../../components/Pill';
+import {Touchable} from '../../components/Touchable';
+import {useCatalogue} from '../../context/CatalogueContext';
+import {useReminders} from '../../context/RemindersContext';
+import {useToday} from '../../context/TodayContext';
+import {isAwaitingSubmission} from '../../domain/applications';
+import {splitIsoDate, type IsoDate} from '../../domain/dates';
+import {listReminderOffsets} from '../../domain/reminders';
+import {findTrackedRecord, isNoLongerListed} from '../../domain/trackedRecords';
+import {formatDate, formatDayAndMonth, joinDetails} from '../../i18n/format';
+import {layout, spacing, useTheme} from '../../theme';
+import {ChecklistProgress} from './ChecklistProgress';
+import {DateChangeNotice} from './DateChangeNotice';
+import {STATUS_APPEARANCE} from './statusAppearance';
+
+function formatDeadline(
+  {deadline, isDeadlineExpected}: Application,
+  today: IsoDate,
+  t: TFunction,
+): string {
+  const isThisYear = splitIsoDate(deadline).year === splitIsoDate(today).year;
+  const date = isThisYear ? formatDayAndMonth(deadline, t) : formatDate(deadline, t);
+  return t(isDeadlineExpected ? 'catalogue.window.expected' : 'tracker.due', {date});
+}
+
+function ReminderLabel({application}: {application: Application}): ReactNode {
+  const {t} = useTranslation();
+  const {status} = useReminders();
+  const offsets = listReminderOffsets(application);
+  return offsets.length === 0 || status === 'permissionDenied' ? (
+    <IconLabel icon="bell-off-outline" label={t('tracker.reminders.off')} />
+  ) : (
+    <IconLabel
+      icon="bell-ring-outline"
+      label={offsets.map(count => t('tracker.days', {count})).join(', ')}
+    />
+  );
+}
+
+export const ApplicationCard = memo(({application}: {application: Application}): ReactNode => {
+  const {t} = useTranslation();
+  const {tones} = useTheme();
+  const navigation = useNavigation();
+  const catalogue = useCatalogue();
+  const {localDate} = useToday();
+  const {id, title, deadline, status, checklist} = application;
+  const appearance = STATUS_APPEARANCE[status];
+  const isPending = isAwaitingSubmission(application);
+  return (
+    <Card edgeColor={tones[appearance.tone].foreground}>
+      {/* The notice's buttons lie outside this one, for screen readers. */}
+      <Touchable
+        onPress={() => navigation.navigate('ApplicationDetail', {id})}
+        style={styles.summary}>
+        <View style={[layout.spreadRow, styles.heading]}>
+          <View style={layout.fill}>
+            <AppText variant="subtitle" numberOfLines={3}>
+              {title}
+            </AppText>
+            <AppText tone="neutral">
+              {joinDetails(
+                findTrackedRecord(catalogue, application)?.providerName,
+                formatDeadline(application, localDate, t),
+              )}
+            </AppText>
+          </View>
+          {isPending ? (
+            <DaysLeftPill date={deadline} today={localDate} />
+          ) : (
+            <Pill {...appearance} label={t(`tracker.statuses.${status}`)} />
+          )}
+        </View>
+        {(isPending || checklist.length > 0) && (
+          <View style={layout.row}>
+            {checklist.length > 0 && <ChecklistProgress checklist={checklist} />}
+            {isPending && <ReminderLabel application={application} />}
+          </View>
+        )}
+        {isNoLongerListed(catalogue, application) && (
+          <View style={layout.wrapRow}>
+            <Pill tone="warning" icon="archive-outline" label={t('catalogue.noLongerListed')} />
+          </View>
+        )}
+      </Touchable>
+      <DateChangeNotice application={application} />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  // The negative margin extends the touch target over the card's padding.
+  summary: {gap: spacing.md, margin: -spacing.md, padding: spacing.md},
+  heading: {alignItems: 'flex-start'},
+});

@@ -1,0 +1,44 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import type {Application} from '../../api/types';
+import {AppText} from '../../components/AppText';
+import {Card} from '../../components/Card';
+import {DaysLeftPill} from '../../components/DaysLeftPill';
+import {IconTile} from '../../components/IconTile';
+import {useToday} from '../../context/TodayContext';
+import {isAwaitingSubmission} from '../../domain/applications';
+import {formatDate} from '../../i18n/format';
+import {layout} from '../../theme';
+import {DateChangeNotice} from './DateChangeNotice';
+import {StatusStepper} from './StatusStepper';
+
+export function DeadlineCard({application}: {application: Application}): ReactNode {
+  const {t} = useTranslation();
+  const {localDate} = useToday();
+  const {deadline, isDeadlineExpected, status} = application;
+  const isPending = isAwaitingSubmission(application);
+  return (
+    <Card>
+      <View style={layout.row}>
+        <IconTile
+          icon={isDeadlineExpected ? 'calendar-question' : 'calendar-clock'}
+          tone="primary"
+        />
+        <View style={layout.fill}>
+          <AppText tone="neutral">
+            {t(isDeadlineExpected ? 'tracker.expectedDate' : 'tracker.deadline')}
+          </AppText>
+          <AppText variant="title">{formatDate(deadline, t)}</AppText>
+        </View>
+        {isPending && <DaysLeftPill date={deadline} today={localDate} />}
+      </View>
+      {isPending && isDeadlineExpected && (
+        <AppText tone="neutral">{t('tracker.expectedHint')}</AppText>
+      )}
+      <DateChangeNotice application={application} />
+      {status !== 'withdrawn' && <StatusStepper status={status} />}
+    </Card>
+  );
+}
