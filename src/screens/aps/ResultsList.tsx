@@ -1,0 +1,135 @@
+import type {FlashListRef} from '@shopify/flash-list';
+import {memo, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import type {Course} from '../../api/types';
+import {AppText} from '../../components/AppText';
+import {CardList} from '../../components/CardList';
+import {EmptyState} from '../../components/EmptyState';
+import {NoResults} from '../../components/NoResults';
+import {CourseCard} from '../../containers/recordCards/CourseCard';
+import {ResultsSummary} from '../../containers/ResultsSummary';
+import type {Catalogue} from '../../domain/catalogue';
+import {filterCourses, type CourseFilters} from '../../domain/catalogueFilters';
+import {
+  COURSE_GROUP_NAMES,
+  groupCourses,
+  intersectCourseGroups,
+  sortQualifiedCourses,
+  type CourseGroupName,
+  type CourseOrder,
+} from '../../domain/courseGroups';
+import type {Eligibility} from '../../domain/eligibility';
+import {searchRecords} from '../../domain/search';
+import type {Mark} from '../../domain/subjects';
+import {useCatalogueRefreshControl} from '../../hooks/useCatalogueRefreshControl';
+import {layout} from '../../theme';
+import {GroupSelector} from './GroupSelector';
+import {ResultFilters} from './ResultFilters';
+import {ResultsOverview} from './ResultsOverview';
+import {useImprovements} from './useImprovements';
+
+interface ResultsListProps {
+  catalogue: Catalogue;
+  marks: readonly Mark[];
+  eligibility: ReadonlyMap<string, Eligibility>;
+  query: string;
+  onChangeQuery: (query: string) => void;
+}
+
+function renderCourse({item}: {item: Course}): ReactElement {
+  return <CourseCard course={item} />;
+}
+
+export const ResultsList = memo((props: ResultsListProps): ReactNode => {
+  const {catalogue, marks, eligibility, query, onChangeQuery} = props;
+  const {t} = useTranslation();
+  const refreshControl = useCatalogueRefreshControl();
+  const listRef = useRef<FlashListRef<Course>>(null);
+  const [selectedName, setSelectedName] = useState<CourseGroupName | null>(null);
+  const [filters, setFilters] = useState<CourseFilters>({});
+  const [order, setOrder] = useState<CourseOrder>('closestMatch');
+  const improvements = useImprovements(catalogue.courses, marks);
+
+  const allGroups = useMemo(
+    () => groupCourses(catalogue.courses, marks, eligibility),
+    [catalogue, marks, eligibility],
+  );
+  const sortedGroups = useMemo(
+    () => ({
+      ...allGroups,
+      qualified: sortQualifiedCourses(allGroups.qualified, order, eligibility),
+    }),
+    [allGroups, order, eligibility],
+  );
+  const groups = useMemo(
+    () =>
+      intersectCourseGroups(
+        sortedGroups,
+        filterCourses(catalogue, searchRecords(catalogue, 'course', query), filters),
+      ),
+    [sortedGroups, catalogue, query, filters],
+  );
+  const groupName =
+    selectedName ?? COURSE_GROUP_NAMES.find(name => groups[name].length > 0) ?? 'qualified';
+  const isFiltered = query !== '' || Object.values(filters).some(Boolean);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [query]);
+
+  function clearFilters(): void {
+    setFilters({});
+    onChangeQuery('');
+  }
+
+  return (
+    <CardList
+      ref={listRef}
+      data={groups[groupName]}
+      keyExtractor={course => course.id}
+      renderItem={renderCourse}
+      refreshControl={refreshControl}
+      ListHeaderComponent={
+        <View style={layout.stack}>
+          {/* The overview would push a search's results under the keyboard. */}
+          {query === '' && (
+            <ResultsOverview
+              catalogue={catalogue}
+              marks={marks}
+              qualifiedCount={allGroups.qualified.length}
+              improvements={improvements}
+            />
+          )}
+          <GroupSelector groups={groups} value={groupName} onChange={setSelectedName} />
+          <View style={layout.tightStack}>
+            <AppText tone="neutral">{t(`aps.groups.${groupName}.description`)}</AppText>
+            <ResultFilters
+              institutions={catalogue.institutions}
+              courses={allGroups[groupName]}
+              filters={filters}
+              order={groupName === 'qualified' ? order : null}
+              onChangeFilters={setFilters}
+              onChangeOrder={setOrder}
+            />
+            <ResultsSummary
+              countText={t('catalogue.courseCount', {count: groups[groupName].length})}
+            />
+          </View>
+        </View>
+      }
+      ListEmptyComponent={
+        isFiltered ? (
+          <NoResults onClear={clearFilters} />
+        ) : (
+          <EmptyState
+            icon="sign-direction"
+            title={t('aps.results.emptyGroupTitle')}
+            message={t('aps.results.emptyGroupMessage')}
+          />
+        )
+      }
+    />
+  );
+});

@@ -1,0 +1,91 @@
+import {screen} from '@testing-library/react-native';
+
+import type {Course} from '../../src/api/types';
+import {buildCourse} from '../factories/catalogue';
+import {buildMarks, buildSubjectGroup} from '../factories/marks';
+import {enterMarks, openCalculator, saveMarks} from '../support/apsCalculator';
+import {enterText, openTab, pressButton, selectOption} from '../support/userActions';
+
+const PERCENTS = {ZUL_HL: 78, ENG_FAL: 64, MATH_LIT: 72, HIST: 71, GEOG: 62, LIFE_SCI: 55, LO: 81};
+const DIPLOMA_PERCENTS = {
+  ZUL_HL: 45,
+  ENG_FAL: 72,
+  MATH_LIT: 80,
+  HIST: 70,
+  GEOG: 49,
+  LIFE_SCI: 45,
+  LO: 70,
+};
+
+async function calculateFor(course: Partial<Course>, percents: Parameters<typeof buildMarks>[0]) {
+  await openCalculator({
+    catalogue: {courses: [buildCourse({...course, name: 'Bachelor of Arts'})]},
+  });
+  await enterMarks(buildMarks(percents));
+  await saveMarks();
+}
+
+const findCourseCard = () => screen.findByRole('button', {name: /^Bachelor of Arts/});
+
+it('check 2: shows an APS of 27 for 85, 72, 65, 55, 48 and 35 with Life Orientation at 90', async () => {
+  await openCalculator();
+
+  await enterMarks(
+    buildMarks({ENG_HL: 85, AFR_FAL: 72, MATH: 65, PHYS_SCI: 55, GEOG: 48, HIST: 35, LO: 90}),
+  );
+
+  expect(screen.getByText('Your APS is 27')).toBeVisible();
+});
+
+it('meets a Wits minimum of 37 with an APS of 32', async () => {
+  await calculateFor({scoringMethod: 'wits_aps', minAps: 37}, PERCENTS);
+
+  expect(screen.getByText('Your APS is 32')).toBeVisible();
+  expect(await findCourseCard()).toHaveTextContent(/Wits APS 37.*You qualify/);
+});
+
+it('does not qualify for a degree with enough points and a Diploma pass', async () => {
+  await calculateFor({minAps: 24}, DIPLOMA_PERCENTS);
+
+  expect(screen.getByText('Your APS is 28')).toBeVisible();
+  expect(screen.getByText('Diploma pass')).toBeVisible();
+  expect(await findCourseCard()).toHaveTextContent(/Not qualified: needs a Bachelor's pass/);
+});
+
+it('qualifies for that degree when a fourth subject reaches 50%', async () => {
+  await calculateFor({minAps: 24}, DIPLOMA_PERCENTS);
+
+  await pressButton('Edit marks');
+  await enterText('Mark for Geography', '50');
+  await saveMarks();
+
+  expect(screen.getByText('Your APS is 29')).toBeVisible();
+  expect(screen.getByText("Bachelor's pass")).toBeVisible();
+  expect(await findCourseCard()).toHaveTextContent(/You qualify/);
+});
+
+it.each([{MATH_LIT: undefined, TECH_MATH: 82}, {MATH_LIT: 90}])(
+  'does not accept %j as Mathematics',
+  async mathematics => {
+    await calculateFor(
+      {requiredSubjects: [buildSubjectGroup({MATH: 4})]},
+      {...PERCENTS, ...mathematics},
+    );
+
+    // A course whose subject was not taken is no near miss, so only Explore lists it.
+    await pressButton('Back');
+    await pressButton('Back');
+    await openTab('Explore');
+    await selectOption('Courses');
+
+    expect(await findCourseCard()).toHaveTextContent(/Not qualified: Mathematics needs level 4/);
+  },
+);
+
+it('applies the First Additional minimum to English First Additional Language', async () => {
+  await calculateFor({requiredSubjects: [buildSubjectGroup({ENG_HL: 5, ENG_FAL: 6})]}, PERCENTS);
+
+  expect(await findCourseCard()).toHaveTextContent(
+    /Not qualified: English First Additional Language needs level 6/,
+  );
+});
