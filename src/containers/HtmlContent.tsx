@@ -9,13 +9,14 @@ import RenderHtml, {
 import {useNavigation} from '@react-navigation/native';
 import {memo, useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
-import {Card} from '../components/Card';
-import {Icon} from '../components/Icon';
 import {IconTile} from '../components/IconTile';
 import {ListRow} from '../components/ListRow';
+import {RowGroup} from '../components/RowGroup';
+import {TextLink} from '../components/TextLink';
 import {useOpenLink} from '../hooks/useOpenLink';
+import {joinDetails} from '../i18n/format';
 import type {RootNavigation} from '../navigation/types';
 import {radius, spacing, typography, useTheme, type Theme} from '../theme';
 
@@ -63,27 +64,41 @@ function getTextContent(node: TNode): string {
   return node.type === 'text' ? node.data : node.children.map(getTextContent).join('');
 }
 
-function getColumnHeaders(node: TNode): string[] {
-  return node.tagName === 'th' ? [getTextContent(node)] : node.children.flatMap(getColumnHeaders);
+function findByTagName(node: TNode, tagName: string): TNode[] {
+  return node.tagName === tagName
+    ? [node]
+    : node.children.flatMap(child => findByTagName(child, tagName));
 }
 
-/** A table is too wide for the text column, so it opens on a screen of its own. */
+/**
+ * A table is too wide for the text column, so it opens in a WebView on a screen of its own.
+ * That WebView refuses navigation, so the table's links are listed here.
+ */
 function TableCard({tnode}: CustomRendererProps<TBlock>): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation<RootNavigation>();
+  const openLink = useOpenLink();
   return (
-    <Card
-      style={styles.tableCard}
-      onPress={() =>
-        navigation.navigate('GuideTable', {tableHtml: domNodeToHTMLString(tnode.domNode)})
-      }>
-      <ListRow
-        leading={<IconTile icon="table-large" tone="primary" />}
-        title={t('guides.table.open')}
-        subtitle={getColumnHeaders(tnode).filter(Boolean).join(' · ')}
-        trailing={<Icon name="chevron-right" />}
-      />
-    </Card>
+    <View style={styles.tableCard}>
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon="table-large" tone="primary" />}
+          title={t('guides.table.open')}
+          subtitle={joinDetails(...findByTagName(tnode, 'th').map(getTextContent))}
+          onPress={() =>
+            navigation.navigate('GuideTable', {tableHtml: domNodeToHTMLString(tnode.domNode)})
+          }
+        />
+        {findByTagName(tnode, 'a').map((anchor, index) => (
+          <TextLink
+            key={index}
+            icon="open-in-new"
+            label={getTextContent(anchor)}
+            onPress={() => openLink(anchor.attributes.href ?? '')}
+          />
+        ))}
+      </RowGroup>
+    </View>
   );
 }
 
@@ -116,5 +131,5 @@ export const HtmlContent = memo(({html}: {html: string}): ReactNode => {
 });
 
 const styles = StyleSheet.create({
-  tableCard: {marginBottom: BLOCK_MARGIN, paddingVertical: spacing.xs},
+  tableCard: {marginBottom: BLOCK_MARGIN},
 });

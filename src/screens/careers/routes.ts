@@ -1,3 +1,4 @@
 import type {FeatureRoutes} from '../../navigation/types';
+import {CareerDetailScreen} from './CareerDetailScreen';
 
-export const careersRoutes: FeatureRoutes = {};
+export const careersRoutes: FeatureRoutes = {CareerDetail: CareerDetailScreen};

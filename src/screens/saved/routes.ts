@@ -1,3 +1,4 @@
 import type {FeatureRoutes} from '../../navigation/types';
+import {SavedScreen} from './SavedScreen';
 
-export const savedRoutes: FeatureRoutes = {};
+export const savedRoutes: FeatureRoutes = {Saved: SavedScreen};

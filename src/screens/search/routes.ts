@@ -1,3 +1,4 @@
 import type {FeatureRoutes} from '../../navigation/types';
+import {SearchScreen} from './SearchScreen';
 
-export const searchRoutes: FeatureRoutes = {};
+export const searchRoutes: FeatureRoutes = {Search: SearchScreen};

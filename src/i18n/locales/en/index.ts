@@ -18,6 +18,7 @@ import home from './home.json';
 import onboarding from './onboarding.json';
 import reflection from './reflection.json';
 import saved from './saved.json';
+import search from './search.json';
 import settings from './settings.json';
 import subjectChoice from './subjectChoice.json';
 import subjects from './subjects.json';
@@ -44,6 +45,7 @@ export const en = {
   onboarding,
   reflection,
   saved,
+  search,
   settings,
   subjectChoice,
   subjects,
