@@ -10,7 +10,6 @@ test('funding list', async ({app, t, captureScreen}) => {
   await app.pressButton(t('funding.filters.field'));
   await captureScreen('funding-field-sheet');
   await app.selectOption(t('catalogue.fields.engineering'));
-  await app.enterText(t('funding.search'), 'bursary');
   await expect(app.findText(t('funding.sections.mayBeOpen.title'))).toBeVisible();
   await captureScreen('funding-may-be-open');
 

@@ -23,7 +23,7 @@ import {radius, spacing, typography, useTheme, type Theme} from '../theme';
 const BLOCK_MARGIN = spacing.md;
 const IGNORED_TAGS = ['img', 'picture'];
 
-function createTagStyles({colors}: Theme): MixedStyleRecord {
+function createTagStyles({colors}: Theme, fontScale: number): MixedStyleRecord {
   const heading = {
     ...typography.title,
     marginTop: spacing.sm,
@@ -31,7 +31,6 @@ function createTagStyles({colors}: Theme): MixedStyleRecord {
     color: colors.primaryText,
   };
   const subheading = {...typography.subtitle, marginBottom: spacing.xs};
-  const list = {marginBottom: spacing.xs, paddingLeft: spacing.xl};
   return {
     // The negative margin cancels the last block's.
     body: {...typography.bodyLarge, marginBottom: -BLOCK_MARGIN, color: colors.text},
@@ -40,8 +39,9 @@ function createTagStyles({colors}: Theme): MixedStyleRecord {
     h2: heading,
     h3: subheading,
     h4: subheading,
-    ul: list,
-    ol: list,
+    // A list's left padding is the width of its markers, which clip when they are wider.
+    ul: {marginBottom: spacing.xs, paddingLeft: spacing.xl},
+    ol: {marginBottom: spacing.xs, paddingLeft: spacing.xxl * fontScale},
     li: {marginBottom: spacing.sm, paddingLeft: spacing.xs},
     a: {color: colors.primaryText, fontWeight: '600', textDecorationLine: 'underline'},
     strong: {fontWeight: '700'},
@@ -107,11 +107,11 @@ const RENDERERS = {table: TableCard};
 /** Shows the server's sanitised HTML as native text. */
 export const HtmlContent = memo(({html}: {html: string}): ReactNode => {
   const theme = useTheme();
-  const {width} = useWindowDimensions();
+  const {width, fontScale} = useWindowDimensions();
   const openLink = useOpenLink();
   // RenderHtml parses the document again whenever one of these objects changes.
   const source = useMemo(() => ({html}), [html]);
-  const tagStyles = useMemo(() => createTagStyles(theme), [theme]);
+  const tagStyles = useMemo(() => createTagStyles(theme, fontScale), [theme, fontScale]);
   const rendererProps = useMemo<RenderHTMLProps['renderersProps']>(
     () => ({a: {onPress: (_event, url) => openLink(url)}}),
     [openLink],
