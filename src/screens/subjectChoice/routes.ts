@@ -1,3 +1,4 @@
 import type {FeatureRoutes} from '../../navigation/types';
+import {SubjectChoiceScreen} from './SubjectChoiceScreen';
 
-export const subjectChoiceRoutes: FeatureRoutes = {};
+export const subjectChoiceRoutes: FeatureRoutes = {SubjectChoice: SubjectChoiceScreen};

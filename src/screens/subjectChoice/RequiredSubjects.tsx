@@ -1,0 +1,86 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {Course} from '../../api/types';
+import {Card} from '../../components/Card';
+import {Icon} from '../../components/Icon';
+import {Notice} from '../../components/Notice';
+import {RowGroup} from '../../components/RowGroup';
+import {SectionHeader} from '../../components/SectionHeader';
+import {
+  hasCompulsorySubjects,
+  listChosenCodes,
+  type ChosenSubjects,
+} from '../../domain/chosenSubjects';
+import {analyseSubjectChoice, countRequiredSubjects} from '../../domain/subjectChoice';
+import {joinDetails} from '../../i18n/format';
+import {layout} from '../../theme';
+import {CourseFractionRow} from './CourseFractionRow';
+import {OpenTotal} from './OpenTotal';
+import {formatSubjectNeed, groupCoursesByNeed} from './subjectChoiceText';
+import {useOpenCourseList} from './useOpenCourseList';
+
+/** The subjects that undergraduate `courses` need, compared with the learner's choice. */
+export function RequiredSubjects({
+  courses,
+  choice,
+}: {
+  courses: Course[];
+  choice: ChosenSubjects;
+}): ReactNode {
+  const {t} = useTranslation();
+  const openCourseList = useOpenCourseList();
+  const needGroups = groupCoursesByNeed(courses, countRequiredSubjects, t);
+  const analysis = hasCompulsorySubjects(choice)
+    ? analyseSubjectChoice(courses, listChosenCodes(choice))
+    : null;
+  const missingLabels = new Set(analysis?.missingSubjects.map(need => formatSubjectNeed(need, t)));
+
+  if (needGroups.length === 0) {
+    return <Notice tone="info" message={t('subjectChoice.target.noNeeds')} />;
+  }
+  return (
+    <>
+      {analysis && (
+        <Card style={layout.tightStack}>
+          <OpenTotal availability={analysis} />
+        </Card>
+      )}
+      <SectionHeader title={t('subjectChoice.target.needs')} />
+      <RowGroup>
+        {needGroups.map(({subjectLabel, courses: groupCourses}) => {
+          const isMissing = missingLabels.has(subjectLabel);
+          return (
+            <CourseFractionRow
+              key={subjectLabel}
+              leading={
+                analysis && (
+                  <Icon
+                    name={isMissing ? 'alert-circle-outline' : 'check-circle'}
+                    tone={isMissing ? 'warning' : 'success'}
+                  />
+                )
+              }
+              title={subjectLabel}
+              detail={joinDetails(
+                t('subjectChoice.results.fraction', {
+                  part: groupCourses.length,
+                  count: courses.length,
+                }),
+                isMissing && t('subjectChoice.target.notChosen'),
+              )}
+              fraction={groupCourses.length / courses.length}
+              trailingIcon="chevron-right"
+              onPress={() =>
+                openCourseList(
+                  t('subjectChoice.results.needs', {subject: subjectLabel}),
+                  groupCourses,
+                )
+              }
+            />
+          );
+        })}
+      </RowGroup>
+    </>
+  );
+}
