@@ -4,7 +4,7 @@ import type {Course} from '../../src/api/types';
 import {buildCourse} from '../factories/catalogue';
 import {buildMarks, buildSubjectGroup} from '../factories/marks';
 import {enterMarks, openCalculator, saveMarks} from '../support/apsCalculator';
-import {enterText, openTab, pressButton, selectOption} from '../support/userActions';
+import {enterText, pressButton} from '../support/userActions';
 
 const PERCENTS = {ZUL_HL: 78, ENG_FAL: 64, MATH_LIT: 72, HIST: 71, GEOG: 62, LIFE_SCI: 55, LO: 81};
 const DIPLOMA_PERCENTS = {
@@ -25,7 +25,7 @@ async function calculateFor(course: Partial<Course>, percents: Parameters<typeof
   await saveMarks();
 }
 
-const findCourseCard = () => screen.findByRole('button', {name: /^Bachelor of Arts/});
+const getCourseCard = () => screen.getByRole('button', {name: /^Bachelor of Arts/});
 
 it('check 2: shows an APS of 27 for 85, 72, 65, 55, 48 and 35 with Life Orientation at 90', async () => {
   await openCalculator();
@@ -41,7 +41,7 @@ it('meets a Wits minimum of 37 with an APS of 32', async () => {
   await calculateFor({scoringMethod: 'wits_aps', minAps: 37}, PERCENTS);
 
   expect(screen.getByText('Your APS is 32')).toBeVisible();
-  expect(await findCourseCard()).toHaveTextContent(/Wits APS 37.*You qualify/);
+  expect(getCourseCard()).toHaveTextContent(/Wits APS 37.*You qualify/);
 });
 
 it('does not qualify for a degree with enough points and a Diploma pass', async () => {
@@ -49,7 +49,7 @@ it('does not qualify for a degree with enough points and a Diploma pass', async 
 
   expect(screen.getByText('Your APS is 28')).toBeVisible();
   expect(screen.getByText('Diploma pass')).toBeVisible();
-  expect(await findCourseCard()).toHaveTextContent(/Not qualified: needs a Bachelor's pass/);
+  expect(getCourseCard()).toHaveTextContent(/Not qualified: needs a Bachelor's pass/);
 });
 
 it('qualifies for that degree when a fourth subject reaches 50%', async () => {
@@ -61,7 +61,7 @@ it('qualifies for that degree when a fourth subject reaches 50%', async () => {
 
   expect(screen.getByText('Your APS is 29')).toBeVisible();
   expect(screen.getByText("Bachelor's pass")).toBeVisible();
-  expect(await findCourseCard()).toHaveTextContent(/You qualify/);
+  expect(getCourseCard()).toHaveTextContent(/You qualify/);
 });
 
 it.each([{MATH_LIT: undefined, TECH_MATH: 82}, {MATH_LIT: 90}])(
@@ -72,20 +72,18 @@ it.each([{MATH_LIT: undefined, TECH_MATH: 82}, {MATH_LIT: 90}])(
       {...PERCENTS, ...mathematics},
     );
 
-    // A course whose subject was not taken is no near miss, so only Explore lists it.
-    await pressButton('Back');
-    await pressButton('Back');
-    await openTab('Explore');
-    await selectOption('Courses');
+    // A course whose subject was not taken is in none of the result groups.
+    await enterText('Search your courses', 'arts');
+    await pressButton('See all matches');
 
-    expect(await findCourseCard()).toHaveTextContent(/Not qualified: Mathematics needs level 4/);
+    expect(getCourseCard()).toHaveTextContent(/Not qualified: Mathematics needs level 4/);
   },
 );
 
 it('applies the First Additional minimum to English First Additional Language', async () => {
   await calculateFor({requiredSubjects: [buildSubjectGroup({ENG_HL: 5, ENG_FAL: 6})]}, PERCENTS);
 
-  expect(await findCourseCard()).toHaveTextContent(
+  expect(getCourseCard()).toHaveTextContent(
     /Not qualified: English First Additional Language needs level 6/,
   );
 });

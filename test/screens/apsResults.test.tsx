@@ -120,3 +120,11 @@ it('opens on the routes without an APS when no course qualifies', async () => {
   expect(screen.getByText('There is a way forward')).toBeVisible();
   expect(listCourseNames()).toEqual(['Course in Welding']);
 });
+
+it('opens the guide on improving matric results', async () => {
+  await openResults();
+
+  await pressButton('Improve your matric');
+
+  expect(screen.getByRole('heading', {name: 'Upgrade your matric'})).toBeVisible();
+});

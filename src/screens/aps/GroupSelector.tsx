@@ -12,7 +12,7 @@ import {
 import {layout, spacing, useTheme, type Tone} from '../../theme';
 
 // Below this window width, at a font scale of 1, four labels do not fit on one line.
-const MIN_FOUR_COLUMN_WIDTH = 340;
+const MIN_FOUR_COLUMN_WIDTH = 360;
 
 const GROUP_TONES: Record<CourseGroupName, Tone> = {
   qualified: 'success',

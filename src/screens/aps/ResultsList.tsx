@@ -6,8 +6,6 @@ import {View} from 'react-native';
 import type {Course} from '../../api/types';
 import {AppText} from '../../components/AppText';
 import {CardList} from '../../components/CardList';
-import {EmptyState} from '../../components/EmptyState';
-import {NoResults} from '../../components/NoResults';
 import {CourseCard} from '../../containers/recordCards/CourseCard';
 import {ResultsSummary} from '../../containers/ResultsSummary';
 import type {Catalogue} from '../../domain/catalogue';
@@ -25,6 +23,7 @@ import {searchRecords} from '../../domain/search';
 import type {Mark} from '../../domain/subjects';
 import {useCatalogueRefreshControl} from '../../hooks/useCatalogueRefreshControl';
 import {layout} from '../../theme';
+import {EmptyGroup} from './EmptyGroup';
 import {GroupSelector} from './GroupSelector';
 import {ResultFilters} from './ResultFilters';
 import {ResultsOverview} from './ResultsOverview';
@@ -63,13 +62,13 @@ export const ResultsList = memo((props: ResultsListProps): ReactNode => {
     }),
     [allGroups, order, eligibility],
   );
+  const matchingCourses = useMemo(
+    () => filterCourses(catalogue, searchRecords(catalogue, 'course', query), filters),
+    [catalogue, query, filters],
+  );
   const groups = useMemo(
-    () =>
-      intersectCourseGroups(
-        sortedGroups,
-        filterCourses(catalogue, searchRecords(catalogue, 'course', query), filters),
-      ),
-    [sortedGroups, catalogue, query, filters],
+    () => intersectCourseGroups(sortedGroups, matchingCourses),
+    [sortedGroups, matchingCourses],
   );
   const groupName =
     selectedName ?? COURSE_GROUP_NAMES.find(name => groups[name].length > 0) ?? 'qualified';
@@ -120,15 +119,10 @@ export const ResultsList = memo((props: ResultsListProps): ReactNode => {
         </View>
       }
       ListEmptyComponent={
-        isFiltered ? (
-          <NoResults onClear={clearFilters} />
-        ) : (
-          <EmptyState
-            icon="sign-direction"
-            title={t('aps.results.emptyGroupTitle')}
-            message={t('aps.results.emptyGroupMessage')}
-          />
-        )
+        <EmptyGroup
+          matchingCourses={isFiltered ? matchingCourses : null}
+          onClearFilters={clearFilters}
+        />
       }
     />
   );
