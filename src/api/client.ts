@@ -1,4 +1,4 @@
-import axios, {isAxiosError, type AxiosRequestConfig} from 'axios';
+import axios, {HttpStatusCode, isAxiosError, type AxiosRequestConfig} from 'axios';
 
 import type {ErrorCode, ErrorResponse} from './types';
 
@@ -61,7 +61,7 @@ export function createApiClient({baseUrl, getToken, onUnauthorized}: ApiClientOp
   );
 
   instance.interceptors.response.use(undefined, (error: unknown) => {
-    const isRefused = isAxiosError(error) && error.response?.status === 401;
+    const isRefused = isAxiosError(error) && convertError(error).code === 'unauthorized';
     // A late refusal of an earlier sign-in's token must not end the current session.
     if (isRefused && error.config?.headers.Authorization === `Bearer ${getToken()}`) {
       onUnauthorized();
@@ -77,7 +77,12 @@ export function createApiClient({baseUrl, getToken, onUnauthorized}: ApiClientOp
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), timeout);
     try {
-      return (await instance.request<Body>({...config, signal: controller.signal})).data;
+      const {status, data} = await instance.request<Body>({...config, signal: controller.signal});
+      // axios skips JSON parsing for an empty body, which a proxy can also answer with.
+      if (data === '' && status !== HttpStatusCode.NoContent) {
+        throw new ApiError('unexpected_response');
+      }
+      return data;
     } catch (error) {
       throw controller.signal.aborted ? new ApiError('timeout') : convertError(error);
     } finally {
