@@ -1,6 +1,7 @@
+import {LANGUAGE_NAMES} from '../../src/i18n';
 import {test} from '../support/fixtures';
 
-test('onboarding', async ({app, t, captureScreen}) => {
+test('onboarding', async ({app, language, t, captureScreen}) => {
   await app.openApp({profile: null});
   await app.pressButton(t('onboarding.continue'));
   await captureScreen('onboarding-role-missing');
@@ -11,4 +12,7 @@ test('onboarding', async ({app, t, captureScreen}) => {
 
   await app.selectOption(t('common.roles.parent'));
   await captureScreen('onboarding-parent');
+
+  await app.pressButton(t('onboarding.language', {name: LANGUAGE_NAMES[language]}));
+  await captureScreen('onboarding-language');
 });

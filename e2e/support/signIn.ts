@@ -1,3 +1,4 @@
+import {randomInt} from 'node:crypto';
 import {existsSync, mkdirSync, readFileSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 
@@ -10,6 +11,11 @@ import {setUser} from '../../src/store/session';
 
 /** The development server creates this account with the editor role. */
 export const EDITOR_EMAIL = 'editor@example.com';
+
+/** All tests and projects use one database, so a test that needs a new account calls this. */
+export function generateEmail(): string {
+  return `thandi${randomInt(1e8)}@example.com`;
+}
 
 /** Returns the code in the latest mail that the development server sent to `email`. */
 export async function readSignInCode(request: APIRequestContext, email: string): Promise<string> {

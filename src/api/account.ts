@@ -5,6 +5,6 @@ export function fetchAccount(client: ApiClient): Promise<Account> {
   return client.sendRequest({url: '/account'});
 }
 
-export function deleteAccount(client: ApiClient): Promise<void> {
+export function requestAccountDeletion(client: ApiClient): Promise<void> {
   return client.sendRequest({method: 'DELETE', url: '/account'});
 }

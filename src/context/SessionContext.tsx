@@ -1,9 +1,8 @@
-import {useEffect, useMemo, useState, type ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {useStore} from 'react-redux';
 
 import type {Account} from '../api/types';
-import {subscribeToForeground} from '../platform/appState';
-import {Session} from '../services/session';
+import {restoreSession, type Session, type SessionActions} from '../services/session';
 import type {RootState} from '../store';
 import {useAppSelector} from '../store/hooks';
 import {selectUser} from '../store/session';
@@ -16,41 +15,27 @@ interface SessionProviderProps {
   children: ReactNode;
 }
 
-const [SessionContext, useSessionService] = createRequiredContext<Session>('SessionContext');
+const [SessionContext, useSessionActions] = createRequiredContext<SessionActions>('SessionContext');
 
-/** `user` is null for a guest. */
-export function useSession(): {
-  user: Account | null;
-  refreshAccount: () => Promise<void>;
-  signOut: () => void;
-} {
-  const session = useSessionService();
-  const user = useAppSelector(selectUser);
-  const actions = useMemo(
-    () => ({refreshAccount: () => session.refreshAccount(), signOut: () => session.signOut()}),
-    [session],
-  );
-  return {...actions, user};
+/** `user` is null for a guest. The functions keep their identity between renders. */
+export function useSession(): SessionActions & {user: Account | null} {
+  return {...useSessionActions(), user: useAppSelector(selectUser)};
 }
 
 /** Reads the token, then provides the session and the API client that sends the token. */
 export function SessionProvider({apiBaseUrl, children}: SessionProviderProps): ReactNode {
-  const services = usePlatformServices();
+  const {tokenStore, networkMonitor} = usePlatformServices();
   const store = useStore<RootState>();
-  const [session] = useState(() => new Session(apiBaseUrl, store, services));
-  const [isRestored, setIsRestored] = useState(false);
+  const [session, setSession] = useState<Session | null>(null);
 
   useEffect(() => {
-    session.restoreToken().then(() => {
-      setIsRestored(true);
-      session.refreshAccount();
-    });
-    return subscribeToForeground(isForeground => isForeground && session.refreshAccount());
-  }, [session]);
+    restoreSession({baseUrl: apiBaseUrl, store, tokenStore, networkMonitor}).then(setSession);
+  }, [apiBaseUrl, store, tokenStore, networkMonitor]);
+  useEffect(() => session?.start(), [session]);
 
   return (
-    isRestored && (
-      <SessionContext value={session}>
+    session && (
+      <SessionContext value={session.actions}>
         <ApiClientContext value={session.client}>{children}</ApiClientContext>
       </SessionContext>
     )

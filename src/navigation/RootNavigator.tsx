@@ -2,6 +2,7 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  useNavigationContainerRef,
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
@@ -11,11 +12,12 @@ import {useProfileLanguage} from '../hooks/useProfileLanguage';
 import {OnboardingScreen} from '../screens/onboarding/OnboardingScreen';
 import {useAppSelector} from '../store/hooks';
 import {selectProfile} from '../store/profile';
-import {selectUser} from '../store/session';
+import {selectHasEditorRoute} from '../store/session';
 import {useTheme, type Theme} from '../theme';
 import {ROUTES} from './routes';
 import {TabNavigator} from './TabNavigator';
 import type {RootStackParamList} from './types';
+import {useSessionExpiryRedirect} from './useSessionExpiryRedirect';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -29,11 +31,13 @@ export function RootNavigator(): ReactNode {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const hasProfile = useAppSelector(state => selectProfile(state) !== null);
-  const isEditor = useAppSelector(state => selectUser(state)?.isEditor === true);
+  const hasEditorRoute = useAppSelector(selectHasEditorRoute);
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
   useProfileLanguage();
+  useSessionExpiryRedirect(navigationRef);
 
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer ref={navigationRef} theme={navigationTheme}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
         {hasProfile ? (
           <>
@@ -95,7 +99,9 @@ export function RootNavigator(): ReactNode {
               <Stack.Screen name="LanguageSettings" component={ROUTES.LanguageSettings} />
             )}
             {ROUTES.About && <Stack.Screen name="About" component={ROUTES.About} />}
-            {isEditor && ROUTES.Editor && <Stack.Screen name="Editor" component={ROUTES.Editor} />}
+            {hasEditorRoute && ROUTES.Editor && (
+              <Stack.Screen name="Editor" component={ROUTES.Editor} />
+            )}
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

@@ -14,6 +14,7 @@ import {apsDraftReducer} from './apsDraft';
 import {apsResultsReducer} from './apsResults';
 import {assessmentRunsReducer} from './assessmentRuns';
 import {compareReducer} from './compare';
+import {onboardingDraftReducer} from './onboardingDraft';
 import {profileReducer} from './profile';
 import {reflectionsReducer} from './reflections';
 import {remindersReducer} from './reminders';
@@ -22,6 +23,7 @@ import {sessionReducer} from './session';
 import {storageStatusReducer} from './storageStatus';
 import {subjectChoiceReducer} from './subjectChoice';
 import {syncReducer} from './sync';
+import {syncStatusReducer} from './syncStatus';
 
 // Each name is a storage key, and each state shape is part of the device storage format.
 const persistedReducers = {
@@ -42,7 +44,9 @@ const persistedReducers = {
 
 const combinedReducer = combineReducers({
   ...persistedReducers,
+  onboardingDraft: onboardingDraftReducer,
   storageStatus: storageStatusReducer,
+  syncStatus: syncStatusReducer,
 });
 
 export type RootState = ReturnType<typeof combinedReducer>;

@@ -15,6 +15,11 @@ export function saveProfile(profile: RowData<'profile'>): UnknownAction {
   return slice.saveRow({...profile, id: PROFILE_ID});
 }
 
+/** Saves a profile that applies only if the account has none. */
+export function saveDefaultProfile(profile: RowData<'profile'>): UnknownAction {
+  return slice.saveDefaultRow({...profile, id: PROFILE_ID});
+}
+
 /** Returns null until onboarding is complete. */
 export function selectProfile(state: RootState): Profile | null {
   return state.profile.rowsById[PROFILE_ID] ?? null;

@@ -49,3 +49,8 @@ export function selectDataOwner(state: RootState): Account | null {
 export function selectHasSessionExpired(state: RootState): boolean {
   return state.session.hasExpired;
 }
+
+/** Stays true while an editor whose session expired signs in again, so an open form is kept. */
+export function selectHasEditorRoute({session}: RootState): boolean {
+  return (session.hasExpired ? session.dataOwner : session.user)?.isEditor === true;
+}

@@ -9,7 +9,7 @@ import type {
 import {FakeNotifier} from './FakeNotifier';
 import {InMemoryStorage} from './InMemoryStorage';
 
-class FakeNetworkMonitor implements NetworkMonitor {
+export class FakeNetworkMonitor implements NetworkMonitor {
   private isOnline = true;
   private readonly listeners = new Set<(isOnline: boolean) => void>();
 

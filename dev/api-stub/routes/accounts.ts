@@ -1,6 +1,7 @@
 import {randomInt, randomUUID} from 'node:crypto';
 
 import type {Account, Schemas} from '../../../src/api/types';
+import {InMemorySyncTable} from '../InMemorySyncTable';
 import {
   buildErrorResponse,
   type CatalogueStub,
@@ -15,6 +16,7 @@ export interface AccountsStub {
   createCredentials(email: string): Schemas['SignInResponse'];
   /** Returns the code in the latest mail to `email`. */
   getCode(email: string): string;
+  getSyncTable(email: string): InMemorySyncTable;
   setEditorRole(email: string, isEditor: boolean): void;
   revokeTokens(): void;
 }
@@ -23,11 +25,19 @@ export function createAccountsStub(_catalogue: CatalogueStub): AccountsStub {
   const usersByEmail = new Map<string, Account>();
   const usersByToken = new Map<string | null, Account>();
   const codesByEmail = new Map<string, string>();
+  const tablesByUserId = new Map<string, InMemorySyncTable>();
 
   function ensureUser(email: string): Account {
     const user = usersByEmail.get(email) ?? {id: randomUUID(), email, isEditor: false};
     usersByEmail.set(email, user);
     return user;
+  }
+
+  function getSyncTable(email: string): InMemorySyncTable {
+    const {id} = ensureUser(email);
+    const table = tablesByUserId.get(id) ?? new InMemorySyncTable();
+    tablesByUserId.set(id, table);
+    return table;
   }
 
   function createCredentials(email: string): Schemas['SignInResponse'] {
@@ -65,12 +75,16 @@ export function createAccountsStub(_catalogue: CatalogueStub): AccountsStub {
       usersByEmail.delete(user.email);
       return {status: 204};
     }),
+    'PUT /sync': requireUser((user, body) => ({
+      body: getSyncTable(user.email).syncChanges(body as Schemas['SyncRequest']),
+    })),
   };
 
   return {
     routes,
     createCredentials,
     getCode: email => codesByEmail.get(email)!,
+    getSyncTable,
     setEditorRole(email, isEditor) {
       ensureUser(email).isEditor = isEditor;
     },

@@ -1,3 +1,5 @@
 import type {FeatureRoutes} from '../../navigation/types';
+import {PrivacyScreen} from './PrivacyScreen';
+import {SignInScreen} from './SignInScreen';
 
-export const accountRoutes: FeatureRoutes = {};
+export const accountRoutes: FeatureRoutes = {SignIn: SignInScreen, Privacy: PrivacyScreen};

@@ -6,12 +6,16 @@ import {Landscape} from '../../assets/Landscape';
 import {AppText} from '../../components/AppText';
 import {DetailHeader} from '../../components/DetailHeader';
 import {spacing} from '../../theme';
+import {LanguageButton} from './LanguageButton';
 
 export function BrandHeader(): ReactNode {
   const {t} = useTranslation();
   return (
     <DetailHeader>
-      <AppText role="heading" variant="display" tone="primary" isCentered style={styles.name}>
+      <View style={styles.language}>
+        <LanguageButton />
+      </View>
+      <AppText role="heading" variant="display" tone="primary" isCentered>
         {t('common.appName')}
       </AppText>
       <AppText variant="bodyLarge" tone="neutral" isCentered>
@@ -25,6 +29,6 @@ export function BrandHeader(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  name: {marginTop: spacing.lg},
+  language: {alignItems: 'flex-end', marginTop: spacing.xs, marginBottom: -spacing.sm},
   landscape: {marginHorizontal: -spacing.lg, marginBottom: -spacing.lg},
 });

@@ -8,23 +8,28 @@ import {FieldError} from '../../components/FieldError';
 import {ProfileFields} from '../../components/ProfileFields';
 import {ScrollBody} from '../../components/ScrollBody';
 import {Screen} from '../../containers/Screen';
-import {parseProfile, type ProfileValues} from '../../domain/profile';
-import {useAppDispatch} from '../../store/hooks';
-import {saveProfile} from '../../store/profile';
+import {useSession} from '../../context/SessionContext';
+import {parseProfile} from '../../domain/profile';
+import type {RootScreenProps} from '../../navigation/types';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {selectOnboardingDraft, setOnboardingDraft} from '../../store/onboardingDraft';
+import {saveDefaultProfile} from '../../store/profile';
 import {BrandHeader} from './BrandHeader';
+import {FirstSyncNotice} from './FirstSyncNotice';
 
-export function OnboardingScreen(): ReactNode {
+export function OnboardingScreen({navigation}: RootScreenProps<'Onboarding'>): ReactNode {
   const {t, i18n} = useTranslation();
   const dispatch = useAppDispatch();
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
-  const [values, setValues] = useState<ProfileValues>({role: null, grade: null, childName: null});
+  const {user, clearLocalData} = useSession();
+  const values = useAppSelector(selectOnboardingDraft);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const {profile, missingField} = parseProfile(values, i18n.language as Language);
 
   function handleContinue(): void {
     setIsSubmitted(true);
     if (profile) {
-      dispatch(saveProfile(profile));
+      dispatch(saveDefaultProfile(profile));
     }
   }
 
@@ -42,12 +47,31 @@ export function OnboardingScreen(): ReactNode {
           {isSubmitted && missingField && (
             <FieldError message={t(`onboarding.missing.${missingField}`)} />
           )}
-          <Button label={t('onboarding.continue')} onPress={handleContinue} />
+          <Button
+            label={t(user ? 'onboarding.continueSignedIn' : 'onboarding.continue')}
+            onPress={handleContinue}
+          />
+          {user ? (
+            <Button
+              variant="text"
+              isCompact
+              label={t('settings.signOut.action')}
+              onPress={clearLocalData}
+            />
+          ) : (
+            <Button
+              variant="text"
+              isCompact
+              label={t('onboarding.signIn')}
+              onPress={() => navigation.navigate('SignIn')}
+            />
+          )}
         </>
       }>
       <ScrollBody ref={scrollView} onContentSizeChange={revealAddedField}>
         <BrandHeader />
-        <ProfileFields values={values} onChange={setValues} />
+        {user && <FirstSyncNotice />}
+        <ProfileFields values={values} onChange={draft => dispatch(setOnboardingDraft(draft))} />
       </ScrollBody>
     </Screen>
   );
