@@ -1,3 +1,4 @@
 import type {FeatureRoutes} from '../../navigation/types';
+import {AdvisorScreen} from './AdvisorScreen';
 
-export const advisorRoutes: FeatureRoutes = {};
+export const advisorRoutes: FeatureRoutes = {Advisor: AdvisorScreen};
