@@ -5,7 +5,7 @@ import {name as appName} from './app.json';
 import {createNativeServices, nativeComponents} from './src/platform/native';
 
 // Babel inlines the variable, and refuses a release bundle unless it is an HTTPS address.
-const apiBaseUrl = process.env.TSELA_API_URL ?? 'http://localhost:8000';
+const apiBaseUrl = (process.env.TSELA_API_URL || 'http://localhost:8000').replace(/\/+$/, '');
 const services = createNativeServices();
 
 function Root() {
