@@ -1,6 +1,6 @@
 const HTTPS_BASE_URL = /^https:\/\/[^\s/?#][^\s?#]*$/;
 
-function assertReleaseApiUrl(apiUrl) {
+function assertReleaseApiUrl({TSELA_API_URL: apiUrl}) {
   if (!HTTPS_BASE_URL.test(apiUrl) || !URL.canParse(apiUrl)) {
     throw new Error(
       `TSELA_API_URL (${apiUrl || 'unset'}) must be an HTTPS address for a release bundle, ` +
@@ -12,7 +12,7 @@ function assertReleaseApiUrl(apiUrl) {
 module.exports = api => {
   // Metro sets this environment for every release bundle, those of Gradle and Xcode included.
   if (api.env('production')) {
-    assertReleaseApiUrl(process.env.TSELA_API_URL);
+    assertReleaseApiUrl(process.env);
   }
   return {
     presets: ['module:@react-native/babel-preset'],

@@ -25,5 +25,7 @@ it.each([
   'https://',
   'https://example.com?key=1',
 ])('refuses a release bundle when TSELA_API_URL is %j', apiUrl => {
-  expect(() => compileForRelease(apiUrl)).toThrow(/^TSELA_API_URL .* must be an HTTPS address/);
+  expect(() => compileForRelease(apiUrl)).toThrow(
+    `TSELA_API_URL (${apiUrl || 'unset'}) must be an HTTPS address`,
+  );
 });
