@@ -1,10 +1,11 @@
 import {screen} from '@testing-library/react-native';
 
+import {GUIDE_IDS} from '../../src/domain/guideIds';
 import {saveSubjectChoice} from '../../src/store/subjectChoice';
-import {buildCareer, buildCourse} from '../factories/catalogue';
-import {buildChosenSubjects} from '../factories/guidance';
+import {buildCareer, buildCourse, buildResource} from '../factories/catalogue';
+import {buildChosenSubjects, buildRunAction} from '../factories/guidance';
 import {buildSubjectGroup} from '../factories/marks';
-import {renderApp, restartApp} from '../support/renderApp';
+import {renderApp, restartApp, type RenderOptions} from '../support/renderApp';
 import {enterText, pressButton, pressCheckbox, selectOption} from '../support/userActions';
 
 const SCIENCE_COURSE = buildCourse({requiredSubjects: [buildSubjectGroup({MATH: 5})]});
@@ -17,8 +18,9 @@ const CATALOGUE = {
 };
 const ONE_OPEN = 'University courses open: 1 of 2';
 
-async function openSubjectChoice(actions = [saveSubjectChoice(buildChosenSubjects())]) {
-  const context = await renderApp({catalogue: CATALOGUE, actions});
+async function openSubjectChoice(options: RenderOptions = {}) {
+  const actions = [saveSubjectChoice(buildChosenSubjects())];
+  const context = await renderApp({catalogue: CATALOGUE, actions, ...options});
   await pressButton('Subject choice');
   await screen.findByText('Your two languages');
   return context;
@@ -32,7 +34,7 @@ async function selectCareer(title: string) {
 }
 
 it('keeps the chosen subjects after a restart', async () => {
-  const context = await openSubjectChoice([]);
+  const context = await openSubjectChoice({actions: []});
   await pressButton(/^Home language:/);
   await selectOption('isiZulu Home Language');
   await selectOption('Maths Lit');
@@ -104,7 +106,20 @@ it('marks a subject that a career needs and the choice lacks', async () => {
 
   await selectCareer('Geologist');
 
-  expect(screen.getByRole('button', {name: /Not in your choice/})).toHaveTextContent(/Mathematics/);
+  expect(screen.getByRole('button', {name: /1 is closed to you/})).toHaveTextContent(/Mathematics/);
+});
+
+it('counts only the closed courses of language groups that share a label', async () => {
+  const courses = [
+    buildSubjectGroup({ZUL_HL: 4, XHO_HL: 4, SSW_HL: 4, NBL_HL: 4}),
+    buildSubjectGroup({NSO_HL: 4, SOT_HL: 4, TSN_HL: 4, VEN_HL: 4}),
+  ].map(group => buildCourse({requiredSubjects: [group]}));
+  const careers = [buildCareer({courseIds: courses.map(course => course.id)})];
+  await openSubjectChoice({catalogue: {courses, careers}});
+
+  await selectCareer('Geologist');
+
+  expect(screen.getByText('2 of 2 courses · 1 is closed to you')).toBeVisible();
 });
 
 it('shows the route to a career without university courses', async () => {
@@ -116,11 +131,30 @@ it('shows the route to a career without university courses', async () => {
 });
 
 it('lists the subjects that a field needs', async () => {
-  await openSubjectChoice([]);
+  await openSubjectChoice({actions: []});
 
   await selectOption('Career or field');
   await pressButton(/^Field:/);
   await selectOption('Science');
 
   expect(screen.getByRole('button', {name: /1 of 1 course/})).toHaveTextContent(/Mathematics/);
+});
+
+it('starts from the career that opened it', async () => {
+  await renderApp({catalogue: CATALOGUE, actions: [buildRunAction([4, 5, 1, 1, 2, 3])]});
+  await pressButton('Discover You');
+  await pressButton('Geologist');
+
+  await pressButton('See which subjects to choose');
+
+  expect(screen.getByRole('button', {name: 'Career: Geologist'})).toBeVisible();
+});
+
+it('opens the guide of an explanation', async () => {
+  const guide = buildResource({id: GUIDE_IDS.tvetAfterGrade9, title: 'Go to a TVET college'});
+  await openSubjectChoice({catalogue: {resources: [guide]}});
+
+  await pressButton('TVET after Grade 9');
+
+  expect(await screen.findByText('Go to a TVET college')).toBeVisible();
 });

@@ -6,13 +6,13 @@ import type {Course} from '../../api/types';
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import {Touchable} from '../../components/Touchable';
-import {listChosenCodes, type ChosenSubjects} from '../../domain/chosenSubjects';
+import type {ChosenSubjects} from '../../domain/chosenSubjects';
 import {isUndergraduateCourse} from '../../domain/eligibility';
-import {analyseSubjectChoice, type FieldAvailability} from '../../domain/subjectChoice';
+import type {FieldAvailability} from '../../domain/subjectChoice';
 import {joinDetails} from '../../i18n/format';
 import {layout, radius, spacing, useTheme} from '../../theme';
 import type {Appearance} from '../../theme/appearance';
-import {groupCoursesByNeed} from './subjectChoiceText';
+import {groupClosedCourses} from './subjectChoiceText';
 import {useOpenCourseList} from './useOpenCourseList';
 
 const OPEN_APPEARANCE: Appearance = {icon: 'check-circle', tone: 'success'};
@@ -37,12 +37,7 @@ export function FieldCourses({
   const openCourses = courses.filter(
     course => course.field === field && isUndergraduateCourse(course) && !closedSet.has(course),
   );
-  const chosenCodes = listChosenCodes(choice);
-  const needGroups = groupCoursesByNeed(
-    closedCourses,
-    subset => analyseSubjectChoice(subset, chosenCodes).missingSubjects,
-    t,
-  );
+  const needGroups = groupClosedCourses(closedCourses, choice, t);
 
   function renderLink(label: string, linkedCourses: Course[], {icon, tone}: Appearance): ReactNode {
     return (

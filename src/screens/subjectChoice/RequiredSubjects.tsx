@@ -17,7 +17,7 @@ import {joinDetails} from '../../i18n/format';
 import {layout} from '../../theme';
 import {CourseFractionRow} from './CourseFractionRow';
 import {OpenTotal} from './OpenTotal';
-import {formatSubjectNeed, groupCoursesByNeed} from './subjectChoiceText';
+import {groupClosedCourses, groupCoursesByNeed} from './subjectChoiceText';
 import {useOpenCourseList} from './useOpenCourseList';
 
 /** The subjects that undergraduate `courses` need, compared with the learner's choice. */
@@ -34,7 +34,7 @@ export function RequiredSubjects({
   const analysis = hasCompulsorySubjects(choice)
     ? analyseSubjectChoice(courses, listChosenCodes(choice))
     : null;
-  const missingLabels = new Set(analysis?.missingSubjects.map(need => formatSubjectNeed(need, t)));
+  const closedGroups = analysis ? groupClosedCourses(analysis.closedCourses, choice, t) : [];
 
   if (needGroups.length === 0) {
     return <Notice tone="info" message={t('subjectChoice.target.noNeeds')} />;
@@ -49,7 +49,9 @@ export function RequiredSubjects({
       <SectionHeader title={t('subjectChoice.target.needs')} />
       <RowGroup>
         {needGroups.map(({subjectLabel, courses: groupCourses}) => {
-          const isMissing = missingLabels.has(subjectLabel);
+          const closedCount =
+            closedGroups.find(group => group.subjectLabel === subjectLabel)?.courses.length ?? 0;
+          const isMissing = closedCount > 0;
           return (
             <CourseFractionRow
               key={subjectLabel}
@@ -67,7 +69,7 @@ export function RequiredSubjects({
                   part: groupCourses.length,
                   count: courses.length,
                 }),
-                isMissing && t('subjectChoice.target.notChosen'),
+                isMissing && t('subjectChoice.target.closed', {count: closedCount}),
               )}
               fraction={groupCourses.length / courses.length}
               trailingIcon="chevron-right"

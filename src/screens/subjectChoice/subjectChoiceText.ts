@@ -1,7 +1,9 @@
 import type {TFunction} from 'i18next';
 
 import type {Course, SubjectCode} from '../../api/types';
+import {listChosenCodes, type ChosenSubjects} from '../../domain/chosenSubjects';
 import {
+  analyseSubjectChoice,
   createChosenSet,
   type CourseAvailability,
   type SubjectNeed,
@@ -42,6 +44,19 @@ export function groupCoursesByNeed(
   return [...coursesByLabel]
     .map(([subjectLabel, courseSet]) => ({subjectLabel, courses: [...courseSet]}))
     .sort((left, right) => right.courses.length - left.courses.length);
+}
+
+export function groupClosedCourses(
+  courses: Course[],
+  choice: ChosenSubjects,
+  t: TFunction,
+): NeedGroup[] {
+  const chosenCodes = listChosenCodes(choice);
+  return groupCoursesByNeed(
+    courses,
+    subset => analyseSubjectChoice(subset, chosenCodes).missingSubjects,
+    t,
+  );
 }
 
 export function formatOpenTotal({openCount, totalCount}: CourseAvailability, t: TFunction): string {
