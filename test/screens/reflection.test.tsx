@@ -125,3 +125,13 @@ it('lists only the guides for the role', async () => {
   expect(await screen.findByText('Choose an MBA')).toBeVisible();
   expect(screen.queryByText('Plan a gap year')).toBeNull();
 });
+
+it('sends the text within the limit to the advisor for a summary', async () => {
+  const {api} = await typeFirstAnswer(OVERSIZED_ANSWER);
+  await pressButton('Finish later');
+
+  await pressButton('Summarise');
+  await screen.findByText(api.advisor.reply);
+
+  expect(api.advisor.requests).toMatchObject([{reflection: {step1: 'a'.repeat(5_000)}}]);
+});
