@@ -1,3 +1,4 @@
 import type {FeatureRoutes} from '../../navigation/types';
+import {EditorNavigator} from './EditorNavigator';
 
-export const editorRoutes: FeatureRoutes = {};
+export const editorRoutes: FeatureRoutes = {Editor: EditorNavigator};

@@ -1,0 +1,41 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {Schemas} from '../../../api/types';
+import {Chip} from '../../../components/Chip';
+import {ChipRow} from '../../../components/ChipRow';
+import {Screen} from '../../../containers/Screen';
+import {joinDetails} from '../../../i18n/format';
+import {useNeedsReviewCounts} from '../queries';
+import {RecordList} from './RecordList';
+
+type DatedKind = keyof Schemas['NeedsReviewCounts'];
+
+const DATED_KINDS: DatedKind[] = ['institution', 'bursary', 'course'];
+
+export function NeedsReviewScreen(): ReactNode {
+  const {t} = useTranslation();
+  const {data: counts} = useNeedsReviewCounts();
+  const [selectedKind, setSelectedKind] = useState(
+    DATED_KINDS.find(kind => counts?.[kind]) ?? 'institution',
+  );
+  return (
+    <Screen
+      title={t('editor.review.title')}
+      headerControls={
+        <ChipRow>
+          {DATED_KINDS.map(kind => (
+            <Chip
+              key={kind}
+              role="radio"
+              label={joinDetails(t(`catalogue.kinds.${kind}`), counts?.[kind].toString())}
+              isSelected={kind === selectedKind}
+              onPress={() => setSelectedKind(kind)}
+            />
+          ))}
+        </ChipRow>
+      }>
+      <RecordList kind={selectedKind} filters={{needsReview: true}} />
+    </Screen>
+  );
+}

@@ -1,0 +1,109 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {RecordStatus} from '../../../api/editor';
+import type {RecordKind} from '../../../api/types';
+import {ChipRow} from '../../../components/ChipRow';
+import {EmptyState} from '../../../components/EmptyState';
+import {FloatingButton} from '../../../components/FloatingButton';
+import {IconButton} from '../../../components/IconButton';
+import {NoResults} from '../../../components/NoResults';
+import {Notice} from '../../../components/Notice';
+import {SearchField} from '../../../components/SearchField';
+import {SegmentedControl} from '../../../components/SegmentedControl';
+import {Screen} from '../../../containers/Screen';
+import {KindChips} from '../KindChips';
+import type {EditorScreenProps} from '../navigationTypes';
+import {useNeedsReviewCounts} from '../queries';
+import {useDebouncedValue} from '../useDebouncedValue';
+import {RecordList} from './RecordList';
+
+type StatusFilter = RecordStatus | 'all';
+
+const STATUS_FILTERS: StatusFilter[] = ['all', 'draft', 'published', 'retired'];
+
+export function RecordsScreen({navigation}: EditorScreenProps<'Records'>): ReactNode {
+  const {t} = useTranslation();
+  const [kind, setKind] = useState<RecordKind>('course');
+  const [status, setStatus] = useState<StatusFilter>('all');
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim());
+  const {data: counts} = useNeedsReviewCounts();
+  const reviewCount = counts ? counts.institution + counts.course + counts.bursary : 0;
+
+  function clearFilters(): void {
+    setSearchText('');
+    setStatus('all');
+  }
+
+  return (
+    <Screen
+      title={t('settings.editorConsole')}
+      headerActions={
+        <>
+          <IconButton
+            icon="file-upload-outline"
+            label={t('editor.spreadsheets')}
+            onPress={() => navigation.navigate('Spreadsheets', {kind})}
+          />
+          <IconButton
+            icon="history"
+            label={t('editor.changeLog.title')}
+            onPress={() => navigation.navigate('ChangeLog')}
+          />
+        </>
+      }
+      headerControls={
+        <>
+          <SearchField
+            placeholder={t('editor.search')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+          <ChipRow>
+            <KindChips value={kind} onChange={setKind} />
+          </ChipRow>
+        </>
+      }>
+      <RecordList
+        kind={kind}
+        filters={{search, status: status === 'all' ? null : status}}
+        header={
+          <>
+            {reviewCount > 0 && (
+              <Notice
+                tone="warning"
+                icon="calendar-alert"
+                message={t('editor.review.notice', {count: reviewCount})}
+                action={{
+                  label: t('editor.review.action'),
+                  onPress: () => navigation.navigate('NeedsReview'),
+                }}
+              />
+            )}
+            <SegmentedControl
+              label={t('editor.fields.status')}
+              options={STATUS_FILTERS.map(value => ({
+                value,
+                label: t(value === 'all' ? 'common.all' : `editor.statuses.${value}`),
+              }))}
+              value={status}
+              onChange={setStatus}
+            />
+          </>
+        }
+        emptyState={
+          search === '' && status === 'all' ? (
+            <EmptyState title={t('editor.empty.title')} message={t('editor.empty.message')} />
+          ) : (
+            <NoResults onClear={clearFilters} />
+          )
+        }
+      />
+      <FloatingButton
+        label={t(`editor.create.${kind}`)}
+        onPress={() => navigation.navigate('RecordForm', {kind})}
+      />
+    </Screen>
+  );
+}
