@@ -1,6 +1,9 @@
 import {screen} from '@testing-library/react-native';
 
 import type {Course} from '../../src/api/types';
+import {calculateInterestScores, getItemCode, ITEM_COUNT} from '../../src/domain/assessment';
+import {saveAssessmentRun} from '../../src/store/assessmentRuns';
+import {createRowId} from '../../src/store/rowSlice';
 import {buildBursary, buildCareer, buildCourse} from '../factories/catalogue';
 import {buildMarks} from '../factories/marks';
 import {renderApp, type RenderOptions} from '../support/renderApp';
@@ -66,6 +69,36 @@ it('previews three courses, those that the user qualifies for first', async () =
   expect(listTexts(/^Geology /)).toEqual(['Geology C', 'Geology B', 'Geology A']);
 });
 
+it('opens the full list of courses', async () => {
+  await openCareer(['A', 'B', 'C', 'D'].map(suffix => buildCourse({name: `Geology ${suffix}`})));
+
+  await pressButton('See all 4');
+
+  expect(await screen.findByText('Geology D')).toBeVisible();
+});
+
+it('marks a career that the latest assessment matched', async () => {
+  const answers = Array.from({length: ITEM_COUNT}, (_, index) =>
+    getItemCode(index) === 'I' ? 5 : 1,
+  );
+  const run = {
+    id: createRowId(),
+    answers,
+    interestScores: calculateInterestScores(answers),
+    completedAt: '2027-01-05T10:00:00.000Z',
+  };
+
+  await openCareer([], {actions: [saveAssessmentRun(run)]});
+
+  expect(screen.getByText('Matches you')).toBeVisible();
+});
+
+it('claims no match without an assessment', async () => {
+  await openCareer();
+
+  expect(screen.queryByText('Matches you')).toBeNull();
+});
+
 it('says so when no course is listed', async () => {
   await openCareer();
 
@@ -114,5 +147,6 @@ it('shares the career with its estimates and source', async () => {
     '*Typical work*\n• Map rock layers\n• Test samples',
     '*How to get there*\n• Useful school subjects: Geography\n• A BSc in Geology.',
     'Source: 2027 prospectus, page 1',
+    'Shared from Tsela',
   ]);
 });

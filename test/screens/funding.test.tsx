@@ -201,6 +201,7 @@ describe('Bursary detail', () => {
       '*Documents you need*\n• Copy of your ID',
       'Official website: https://example.org/apply',
       'Source: 2027 prospectus, page 1',
+      'Shared from Tsela',
     ]);
   });
 

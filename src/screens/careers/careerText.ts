@@ -23,5 +23,6 @@ export function formatCareerMessage(career: Career, t: TFunction): string {
       career.registration,
     ]),
     [t('catalogue.source', {note: career.sourceNote})],
+    [t('courses.share.signature')],
   );
 }

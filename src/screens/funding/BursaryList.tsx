@@ -1,5 +1,4 @@
-import type {FlashListRef} from '@shopify/flash-list';
-import {useEffect, useMemo, useRef, type ReactElement, type ReactNode} from 'react';
+import {useMemo, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -21,6 +20,7 @@ import {
 } from '../../domain/funding';
 import {searchRecords} from '../../domain/search';
 import {useCatalogueRefreshControl} from '../../hooks/useCatalogueRefreshControl';
+import {useScrollReset} from '../../hooks/useScrollReset';
 import {layout} from '../../theme';
 import {FeaturedBursaryCard} from './FeaturedBursaryCard';
 import {FundingFilters} from './FundingFilters';
@@ -65,7 +65,7 @@ export function BursaryList({
   const {t} = useTranslation();
   const {sastDate} = useToday();
   const refreshControl = useCatalogueRefreshControl();
-  const listRef = useRef<FlashListRef<Row>>(null);
+  const listRef = useScrollReset<Row>(query, filters);
 
   const {matchCount, featuredBursaries, rows} = useMemo(() => {
     const matches = filterBursaries(searchRecords(catalogue, 'bursary', query), filters, sastDate);
@@ -81,10 +81,6 @@ export function BursaryList({
       rows: sections.flatMap<Row>(({name, bursaries}) => [name, ...bursaries]),
     };
   }, [catalogue, query, filters, sastDate]);
-
-  useEffect(() => {
-    listRef.current?.scrollToTop();
-  }, [query, filters]);
 
   return (
     <CardList

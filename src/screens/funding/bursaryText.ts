@@ -78,5 +78,6 @@ export function formatBursaryMessage(bursary: Bursary, today: IsoDate, t: TFunct
       bursary.needsConfirmation && t('catalogue.confirmFunder'),
       t('catalogue.source', {note: bursary.sourceNote}),
     ],
+    [t('courses.share.signature')],
   );
 }

@@ -1,5 +1,4 @@
-import type {FlashListRef} from '@shopify/flash-list';
-import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {RecordKind} from '../../api/types';
@@ -10,6 +9,7 @@ import {RecordCard} from '../../containers/recordCards/RecordCard';
 import {ResultsSummary} from '../../containers/ResultsSummary';
 import type {RecordReference} from '../../domain/catalogue';
 import type {SearchGroup} from '../../domain/searchGroups';
+import {useScrollReset} from '../../hooks/useScrollReset';
 
 const PREVIEW_COUNT = 3;
 
@@ -31,18 +31,13 @@ export function SearchResultList({
   onClear,
 }: SearchResultListProps): ReactNode {
   const {t} = useTranslation();
-  const listRef = useRef<FlashListRef<Row>>(null);
   const itemLimit = groups.length > 1 ? PREVIEW_COUNT : Infinity;
   const rows = groups.flatMap<Row>(group => [
     group,
     ...group.items.slice(0, itemLimit).map(({id}) => ({kind: group.kind, id})),
   ]);
   const resultCount = groups.reduce((sum, {items}) => sum + items.length, 0);
-  const listedKinds = groups.map(({kind}) => kind).join();
-
-  useEffect(() => {
-    listRef.current?.scrollToTop();
-  }, [query, listedKinds]);
+  const listRef = useScrollReset<Row>(query, groups);
 
   function renderRow({item: row}: {item: Row}): ReactElement {
     if ('id' in row) {

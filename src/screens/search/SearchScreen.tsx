@@ -26,6 +26,10 @@ export function SearchScreen(): ReactNode {
   );
   // A kind without a match must not hide the matches of other kinds.
   const activeKind = groups.some(({kind}) => kind === selectedKind) ? selectedKind : null;
+  const listedGroups = useMemo(
+    () => groups.filter(({kind}) => activeKind === null || kind === activeKind),
+    [groups, activeKind],
+  );
 
   function handleChangeText(newText: string): void {
     setText(newText);
@@ -57,7 +61,7 @@ export function SearchScreen(): ReactNode {
           ) : (
             <SearchResultList
               query={query}
-              groups={groups.filter(({kind}) => activeKind === null || kind === activeKind)}
+              groups={listedGroups}
               onSelectKind={setSelectedKind}
               onClear={() => handleChangeText('')}
             />
