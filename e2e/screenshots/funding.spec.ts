@@ -17,6 +17,10 @@ test('funding list', async ({app, t, captureScreen}) => {
   await captureScreen('funding-no-results');
 
   await app.pressButton(t('common.clearFilters'));
+  await app.enterText(t('funding.search'), 'limpopo');
+  await captureScreen('funding-closed');
+
+  await app.pressButton(t('common.clearSearch'));
   await app.setOnline(false);
   await captureScreen('funding-offline');
 });

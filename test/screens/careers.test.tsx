@@ -115,6 +115,14 @@ it.each([
   expect(screen.queryAllByText('See which subjects to choose')).toHaveLength(expectedCount);
 });
 
+it('opens the subject choice guide on the career', async () => {
+  await openCareer([buildCourse()]);
+
+  await pressButton('See which subjects to choose');
+
+  expect(await screen.findByRole('button', {name: 'Career: Geologist'})).toBeVisible();
+});
+
 it("opens Funding filtered by the career's field", async () => {
   await openCareer();
 

@@ -1,6 +1,6 @@
 import {useMemo, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import type {Bursary} from '../../api/types';
 import {AppText} from '../../components/AppText';
@@ -21,7 +21,7 @@ import {
 import {searchRecords} from '../../domain/search';
 import {useCatalogueRefreshControl} from '../../hooks/useCatalogueRefreshControl';
 import {useScrollReset} from '../../hooks/useScrollReset';
-import {layout} from '../../theme';
+import {layout, spacing} from '../../theme';
 import {FeaturedBursaryCard} from './FeaturedBursaryCard';
 import {FundingFilters} from './FundingFilters';
 
@@ -93,7 +93,16 @@ export function BursaryList({
       ListHeaderComponent={
         <View style={layout.stack}>
           <FundingFilters filters={filters} onChange={onChangeFilters} />
-          {(filters.isOpenNow || filters.isClosingSoon) && (
+          <ResultsSummary countText={t('funding.count', {count: matchCount})} />
+          {featuredBursaries.map(bursary => (
+            <FeaturedBursaryCard key={bursary.id} bursary={bursary} />
+          ))}
+        </View>
+      }
+      ListEmptyComponent={matchCount === 0 ? <NoResults onClear={onClear} /> : null}
+      ListFooterComponent={
+        filters.isOpenNow || filters.isClosingSoon ? (
+          <View style={styles.footer}>
             <Notice
               tone="info"
               message={t('funding.filters.publishedDatesOnly')}
@@ -103,14 +112,13 @@ export function BursaryList({
                   onChangeFilters({...filters, isOpenNow: false, isClosingSoon: false}),
               }}
             />
-          )}
-          <ResultsSummary countText={t('funding.count', {count: matchCount})} />
-          {featuredBursaries.map(bursary => (
-            <FeaturedBursaryCard key={bursary.id} bursary={bursary} />
-          ))}
-        </View>
+          </View>
+        ) : null
       }
-      ListEmptyComponent={matchCount === 0 ? <NoResults onClear={onClear} /> : null}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  footer: {paddingTop: spacing.md},
+});
