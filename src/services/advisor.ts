@@ -19,6 +19,7 @@ import {
   setQuota,
 } from '../store/advisor';
 import {selectLanguage} from '../store/profile';
+import {selectReflection} from '../store/reflections';
 import {createRowId} from '../store/rowSlice';
 import {selectUser} from '../store/session';
 
@@ -31,7 +32,7 @@ function selectReflectionAnswers(
   state: RootState,
   id: string,
 ): Schemas['AdvisorRequest']['reflection'] {
-  const reflection = state.reflections.rowsById[id];
+  const reflection = selectReflection(state, id);
   if (!reflection) {
     return undefined;
   }
@@ -40,7 +41,7 @@ function selectReflectionAnswers(
 }
 
 export function isReflectionDeleted(state: RootState, {reflectionId}: Question): boolean {
-  return reflectionId !== undefined && !selectReflectionAnswers(state, reflectionId);
+  return reflectionId !== undefined && selectReflection(state, reflectionId) === null;
 }
 
 function buildRequest(

@@ -1,8 +1,9 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
 import {buildErrorResponse, type StubHandler} from '../../dev/api-stub/types';
+import {saveReflection} from '../../src/store/reflections';
 import {saveItem} from '../../src/store/savedItems';
-import {buildCourse} from '../factories/catalogue';
+import {buildCareer, buildCourse} from '../factories/catalogue';
 import {buildExchangeActions} from '../factories/chat';
 import {buildMarks} from '../factories/marks';
 import {renderApp, restartApp, type RenderOptions, type TestContext} from '../support/renderApp';
@@ -11,6 +12,7 @@ import {
   openTab,
   pressButton,
   returnToApp,
+  selectOption,
   setOnline,
   setSwitch,
 } from '../support/userActions';
@@ -32,6 +34,7 @@ async function openAdvisor(options?: RenderOptions) {
 
 async function sendMessage(text = 'What is NSFAS?') {
   await enterText('Your question', text);
+  await waitFor(() => expect(getSendButton()).toBeEnabled());
   await pressButton('Send');
 }
 
@@ -259,8 +262,88 @@ describe('a limit', () => {
     );
 
     await sendMessage();
+    await pressButton('Sign in');
 
-    expect(await screen.findByRole('button', {name: 'Sign in'})).toBeVisible();
+    expect(await screen.findByLabelText('Email address')).toBeVisible();
+  });
+});
+
+describe('a question from Career detail', () => {
+  const career = buildCareer({title: 'Geologist'});
+  const catalogue = {careers: [career]};
+  const expectedRequest = {
+    message: expect.stringContaining('Geologist'),
+    record: {kind: 'career', id: career.id},
+  };
+
+  async function askAboutCareer() {
+    await openTab('Explore');
+    await selectOption('Careers');
+    await pressButton('Geologist');
+    await pressButton('Ask the advisor about this career');
+  }
+
+  it('is sent once, with the career as its record', async () => {
+    const {api} = await renderApp({catalogue});
+    await askAboutCareer();
+    await screen.findByText(api.advisor.reply);
+
+    await openTab('Home');
+    await openTab('Advisor');
+
+    expect(screen.getAllByText(/^Tell me about this career/)).toHaveLength(1);
+    expect(api.advisor.requests).toMatchObject([expectedRequest]);
+  });
+
+  it('waits in the chat for a retry when the phone is offline', async () => {
+    const context = await renderApp({catalogue, isOnline: false});
+    await askAboutCareer();
+
+    await setOnline(context, true);
+    await pressButton('Try again');
+
+    await screen.findByText(context.api.advisor.reply);
+    expect(context.api.advisor.requests).toMatchObject([expectedRequest]);
+  });
+
+  it('leaves the draft unchanged', async () => {
+    await openAdvisor({catalogue, isOnline: false});
+    await enterText('Your question', 'Half a question');
+
+    await askAboutCareer();
+
+    expect(screen.getByLabelText('Your question')).toHaveDisplayValue('Half a question');
+  });
+});
+
+describe('a reflection summary', () => {
+  const answer = 'a'.repeat(5000);
+  const answers = {step1: answer, step2: answer, step3: answer, step4: answer, step5: answer};
+
+  async function summariseReflection() {
+    const {api} = await renderApp({
+      profile: {role: 'professional', grade: null},
+      actions: [saveReflection({id: 'reflection-id', ...answers})],
+    });
+    await pressButton('Reflection');
+    await pressButton('Summarise');
+    await screen.findByText(api.advisor.reply);
+    return api.advisor.requests;
+  }
+
+  it('sends five full answers in their own field', async () => {
+    const requests = await summariseReflection();
+
+    expect(requests[0]?.reflection).toEqual(answers);
+  });
+
+  it('does not send the answers again with a follow-up', async () => {
+    const requests = await summariseReflection();
+
+    await sendMessage();
+
+    await screen.findByText(/^28 messages left today/);
+    expect(requests[1]).not.toHaveProperty('reflection');
   });
 });
 
