@@ -17,7 +17,7 @@ test('funding list', async ({app, t, captureScreen}) => {
   await captureScreen('funding-no-results');
 
   await app.pressButton(t('common.clearFilters'));
-  await app.enterText(t('funding.search'), 'limpopo');
+  await app.enterText(t('funding.search'), 'capitec');
   await captureScreen('funding-closed');
 
   await app.pressButton(t('common.clearSearch'));
