@@ -5,6 +5,8 @@ import type {AppPage} from '../support/AppPage';
 import {expect, test} from '../support/fixtures';
 import {generateEmail, getSignedInOptions, readSignInCode} from '../support/signIn';
 
+const KEYBOARD_HEIGHT = 260;
+
 async function requestCode(app: AppPage, t: TFunction, email: string): Promise<void> {
   await app.enterText(t('account.email.label'), email);
   await app.page.getByRole('checkbox').click();
@@ -33,12 +35,19 @@ test('sign-in from onboarding', async ({app, page, request, t, captureScreen}) =
   await expect(app.findText(t('errors.api.wrong_code'))).toBeVisible();
   await captureScreen('account-code-wrong');
 
+  const viewport = page.viewportSize()!;
+  await page.setViewportSize({...viewport, height: viewport.height - KEYBOARD_HEIGHT});
+  await expect(app.findByRole('textbox', t('account.code.label'))).toBeInViewport({ratio: 1});
+  await captureScreen('account-code-keyboard');
+  await page.setViewportSize(viewport);
+
   await page.route('**/api/sync', route => route.abort());
   await app.enterText(t('account.code.label'), code);
   await expect(app.findText(t('onboarding.sync.failed'))).toBeVisible();
   await captureScreen('account-first-sync-failed');
 
   await page.unrouteAll();
+  await page.reload();
   await expect(app.findText(t('onboarding.sync.empty'))).toBeVisible();
   await captureScreen('account-new');
 });

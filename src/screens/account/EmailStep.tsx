@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
+import {Keyboard, View} from 'react-native';
 
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
@@ -11,6 +11,7 @@ import {IconRow} from '../../components/IconRow';
 import {RowGroup} from '../../components/RowGroup';
 import {ScrollBody} from '../../components/ScrollBody';
 import {TextField} from '../../components/TextField';
+import {PrivacyRow} from '../../containers/PrivacyRow';
 import {Screen} from '../../containers/Screen';
 import {parseEmail} from '../../domain/signIn';
 import type {RootState} from '../../store';
@@ -22,6 +23,7 @@ import type {CodeTarget} from './CodeStep';
 import {IntroHeader} from './IntroHeader';
 import {formatSignInError} from './signInErrorText';
 import {useCodeRequest} from './useCodeRequest';
+import {useFormReveal} from './useFormReveal';
 
 export interface EmailValues {
   emailText: string;
@@ -42,6 +44,7 @@ function selectNeedsAgreement(state: RootState): boolean {
 
 export function EmailStep({values, onChange, onContinue}: EmailStepProps): ReactNode {
   const {t} = useTranslation();
+  const {scrollProps, onFormLayout} = useFormReveal();
   const navigation = useNavigation();
   const hasExpired = useAppSelector(selectHasSessionExpired);
   const needsAgreement = useAppSelector(selectNeedsAgreement);
@@ -93,39 +96,41 @@ export function EmailStep({values, onChange, onContinue}: EmailStepProps): React
           )}
         </>
       }>
-      <ScrollBody>
+      <ScrollBody {...scrollProps}>
         <IntroHeader
           icon={hasExpired ? 'lock-clock' : 'cloud-upload-outline'}
           title={t(`${introKey}.title`)}
           message={t(`${introKey}.message`)}
         />
-        <Card>
-          <TextField
-            icon="email-outline"
-            label={t('account.email.label')}
-            hint={t('account.email.hint')}
-            placeholder={t('account.email.placeholder')}
-            error={getEmailError()}
-            autoCapitalize="none"
-            autoComplete="email"
-            autoCorrect={false}
-            inputMode="email"
-            enterKeyHint="send"
-            value={values.emailText}
-            onChangeText={emailText => onChange({...values, emailText})}
-            onSubmitEditing={() => submitForm({isCodeNew: true})}
-          />
-          {needsAgreement && (
-            <Checkbox
-              label={t('account.email.agreement')}
-              isChecked={values.hasAgreed}
-              onChange={hasAgreed => onChange({...values, hasAgreed})}
+        <View onLayout={onFormLayout}>
+          <Card>
+            <TextField
+              icon="email-outline"
+              label={t('account.email.label')}
+              hint={t('account.email.hint')}
+              placeholder={t('account.email.placeholder')}
+              error={getEmailError()}
+              autoCapitalize="none"
+              autoComplete="email"
+              autoCorrect={false}
+              inputMode="email"
+              enterKeyHint="send"
+              value={values.emailText}
+              onChangeText={emailText => onChange({...values, emailText})}
+              onSubmitEditing={() => submitForm({isCodeNew: true})}
             />
-          )}
-          {isSubmitted && isAgreementMissing && (
-            <FieldError message={t('account.errors.agreementMissing')} />
-          )}
-        </Card>
+            {needsAgreement && (
+              <Checkbox
+                label={t('account.email.agreement')}
+                isChecked={values.hasAgreed}
+                onChange={hasAgreed => onChange({...values, hasAgreed})}
+              />
+            )}
+            {isSubmitted && isAgreementMissing && (
+              <FieldError message={t('account.errors.agreementMissing')} />
+            )}
+          </Card>
+        </View>
         <RowGroup>
           {/* A phone with little memory can end the app while the user reads the mail. */}
           <IconRow
@@ -134,13 +139,7 @@ export function EmailStep({values, onChange, onContinue}: EmailStepProps): React
             title={t('account.email.haveCode')}
             onPress={() => submitForm({isCodeNew: false})}
           />
-          <IconRow
-            icon="shield-lock-outline"
-            tone="success"
-            title={t('account.privacy.title')}
-            subtitle={t('account.privacy.heading')}
-            onPress={() => navigation.navigate('Privacy')}
-          />
+          <PrivacyRow />
         </RowGroup>
       </ScrollBody>
     </Screen>

@@ -5,6 +5,7 @@ import {IconRow} from '../../components/IconRow';
 import {RowGroup} from '../../components/RowGroup';
 import {ScrollBody} from '../../components/ScrollBody';
 import {SectionHeader} from '../../components/SectionHeader';
+import {PrivacyRow} from '../../containers/PrivacyRow';
 import {Screen} from '../../containers/Screen';
 import {useSession} from '../../context/SessionContext';
 import {useExportTracker} from '../../hooks/useExportTracker';
@@ -77,13 +78,7 @@ export function SettingsScreen({navigation}: RootScreenProps<'Settings'>): React
             subtitle={t('settings.export.subtitle')}
             onPress={exportTracker}
           />
-          <IconRow
-            icon="shield-lock-outline"
-            tone="success"
-            title={t('account.privacy.title')}
-            subtitle={t('account.privacy.heading')}
-            onPress={() => navigation.navigate('Privacy')}
-          />
+          <PrivacyRow />
           <IconRow
             icon="information-outline"
             tone="primary"
