@@ -182,12 +182,12 @@ export const SCORING_METHODS: Record<ScoringMethod, ScoringDefinition> = {
     maximumScore: 60,
     formula: {
       scale: PERCENT,
-      subjectScales: {MATH: PERCENT_DOUBLED, TECH_MATH: PERCENT_DOUBLED},
+      subjectScales: {MATH: PERCENT_DOUBLED, PHYS_SCI: PERCENT_DOUBLED},
       subjectCount: 4,
       compulsorySubjects: [
         ENGLISH,
         ANY_MATHEMATICS,
-        {isAccepted: matchSubjects('PHYS_SCI', 'TECH_SCI'), scale: PERCENT_DOUBLED},
+        {isAccepted: matchSubjects('PHYS_SCI', 'TECH_SCI')},
       ],
       divisor: 10,
     },

@@ -95,6 +95,12 @@ describe('calculateAdmissionScore', () => {
     expect(calculateAdmissionScore('cput_method_2', marks)).toBe((2 * 60 + 50) / 10);
   });
 
+  it('counts Technical Mathematics and Technical Sciences once in cput_method_2', () => {
+    const marks = buildMarks({ENG_HL: 50, TECH_MATH: 60, TECH_SCI: 70, EGD: 80});
+
+    expect(calculateAdmissionScore('cput_method_2', marks)).toBe((50 + 60 + 70 + 80) / 10);
+  });
+
   it('does not replace a missing compulsory subject with an elective', () => {
     const marks = buildMarks({...PERCENTS, PHYS_SCI: undefined, GEOG: 55});
 

@@ -46,6 +46,11 @@ def get_subject_options(course):
     return [option for group in course.required_subjects for option in group.any_of]
 
 
+def select_institution_courses(institutions, courses, short_name):
+    [institution_id] = [record.id for record in institutions if record.short_name == short_name]
+    return [course for course in courses if course.institution_id == institution_id]
+
+
 @pytest.mark.parametrize(
     ("institution_type", "expected_count"),
     [(InstitutionType.UNIVERSITY, 26), (InstitutionType.TVET, 50)],
@@ -130,6 +135,34 @@ def test_evaluable_engineering_courses_list_mathematics_and_physical_sciences(ev
         if course.field is StudyField.ENGINEERING:
             subject_codes = {option.subject_code for option in get_subject_options(course)}
             assert {"MATH", "PHYS_SCI"} <= subject_codes, course.name
+
+
+@pytest.mark.parametrize(
+    ("short_name", "subject_code_prefixes", "min_level"),
+    [
+        ("NMU", ("ENG", "AFR", "XHO"), 3),
+        ("UKZN", ("ENG",), 4),
+        ("UKZN", ("LO",), 4),
+        ("UL", ("ENG",), 3),
+        ("UL", ("LO",), 3),
+    ],
+)
+def test_evaluable_courses_include_the_university_wide_minimum(
+    institutions, evaluable_courses, short_name, subject_code_prefixes, min_level
+):
+    def enforces_minimum(group):
+        return all(
+            option.subject_code.startswith(subject_code_prefixes) and option.min_level >= min_level
+            for option in group.any_of
+        )
+
+    for course in select_institution_courses(institutions, evaluable_courses, short_name):
+        assert any(map(enforces_minimum, course.required_subjects)), course.name
+
+
+def test_no_mut_course_is_evaluable(institutions, evaluable_courses):
+    # MUT defines no points below 40%, so `eight_point_aps` may overstate its score.
+    assert select_institution_courses(institutions, evaluable_courses, "MUT") == []
 
 
 def test_disputed_courses_need_confirmation(courses):
