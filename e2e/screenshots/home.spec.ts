@@ -1,3 +1,6 @@
+import {saveApplication} from '../../src/store/applications';
+import {buildApplication} from '../../test/factories/applications';
+import {buildTypicalApplications} from '../support/applications';
 import {expect, test} from '../support/fixtures';
 import {TYPICAL_MARKS} from '../support/marks';
 
@@ -7,15 +10,28 @@ test('home without marks', async ({app, t, captureScreen}) => {
   await captureScreen('home-empty');
 });
 
-test('home with marks', async ({app, t, captureScreen}) => {
-  await app.openApp({marks: TYPICAL_MARKS});
+test('home with marks and deadlines', async ({app, page, t, captureScreen}) => {
+  const applications = await buildTypicalApplications(page);
+  await app.openApp({marks: TYPICAL_MARKS, actions: applications.map(saveApplication)});
   await expect(app.findText(t('home.search'))).toBeVisible();
   await expect(app.findText(t('home.aps.seeOptions'))).toBeHidden();
   await captureScreen('home-marks');
 });
 
 test('home for a professional', async ({app, t, captureScreen}) => {
-  await app.openApp({profile: {role: 'professional', grade: null}});
+  await app.openApp({
+    profile: {role: 'professional', grade: null},
+    actions: [saveApplication(buildApplication({status: 'submitted'}))],
+  });
   await expect(app.findText(t('home.reflection.promptTitle'))).toBeVisible();
   await captureScreen('home-professional');
+});
+
+test('home for a parent with an overdue application', async ({app, t, captureScreen}) => {
+  await app.openApp({
+    profile: {role: 'parent', grade: null, childName: 'Naledi'},
+    actions: [buildApplication({deadline: '2027-01-04'}), buildApplication()].map(saveApplication),
+  });
+  await expect(app.findText(t('home.deadlines.overdue', {count: 1}))).toBeVisible();
+  await captureScreen('home-overdue');
 });

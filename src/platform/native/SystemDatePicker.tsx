@@ -19,6 +19,8 @@ function AndroidDatePicker({initialDate, onConfirm, onCancel}: DatePickerProps):
       value: getLocalInstant(initialDate, NOON),
       onValueChange: (_event, instant) => onConfirm(getLocalDate(instant)),
       onDismiss: onCancel,
+      // Otherwise the picker stays mounted and the field cannot open it again.
+      onError: onCancel,
     }),
   );
   useEffect(() => {

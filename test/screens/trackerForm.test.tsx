@@ -1,0 +1,223 @@
+import {screen} from '@testing-library/react-native';
+
+import type {Application, Course} from '../../src/api/types';
+import {buildChecklistItem} from '../factories/applications';
+import {buildCourse} from '../factories/catalogue';
+import {listFireTimes} from '../support/reminders';
+import type {RenderOptions} from '../support/renderApp';
+import {loadStoredApplications, renderTracker} from '../support/tracker';
+import {enterText, pickDate, pressButton, selectOption, setSwitch} from '../support/userActions';
+
+async function openBlankForm(options?: RenderOptions) {
+  const context = await renderTracker([], options);
+  await pressButton('Add your first application');
+  return context;
+}
+
+async function openEditForm(row: Partial<Application> = {}) {
+  const context = await renderTracker([{title: 'LLB', ...row}]);
+  await pressButton(/LLB/);
+  await pressButton('Edit');
+  return context;
+}
+
+describe('form', () => {
+  it('stores every field while offline', async () => {
+    const context = await openBlankForm({isOnline: false, isCatalogueCached: false});
+
+    await enterText('Title', '  Sasol ');
+    await selectOption('Bursary');
+    await pickDate('Deadline', '2027-04-30');
+    await pressButton('Add a step');
+    await enterText('Step 1', 'Interview');
+    await pickDate('Due date \\(optional\\)', '2027-05-10');
+    await setSwitch('1 day before', false);
+    await enterText('Notes', 'Ref 12');
+    await pressButton('Save');
+
+    const [row] = await loadStoredApplications(context);
+    expect(row).toMatchObject({
+      title: 'Sasol',
+      kind: 'bursary',
+      deadline: '2027-04-30',
+      remind7d: true,
+      remind1d: false,
+      notes: 'Ref 12',
+    });
+    expect(row?.checklist).toEqual([
+      {id: expect.any(String), text: 'Interview', done: false, dueOn: '2027-05-10'},
+    ]);
+  });
+
+  it('reports a missing title and date, and keeps the notes', async () => {
+    await openBlankForm();
+
+    await enterText('Title', '   ');
+    await enterText('Notes', 'Ref 12');
+    await pressButton('Save');
+
+    expect(screen.getByText('Give this application a title.')).toBeVisible();
+    expect(screen.getByText('Choose a deadline.')).toBeVisible();
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Ref 12');
+  });
+
+  it.each([
+    ['Title', 200],
+    ['Notes', 5000],
+  ])('reports %s over %d characters, and keeps the text', async (label, maximum) => {
+    const text = '🎓'.repeat(maximum + 2);
+    await openEditForm();
+
+    await enterText(label, text);
+    await pressButton('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      `This is 2 characters too long. The limit is ${maximum}.`,
+    );
+    expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
+  });
+
+  it('reports a step that has a date but no text', async () => {
+    await openEditForm();
+
+    await pressButton('Add a step');
+    await pickDate('Due date \\(optional\\)', '2027-05-10');
+    await pressButton('Add a step');
+    await pressButton('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Say what is due on this date.');
+  });
+
+  it('drops removed and blank steps, and keeps the others as they were', async () => {
+    const checklist = [buildChecklistItem(), buildChecklistItem({text: 'Pay', done: true})];
+    const context = await openEditForm({checklist});
+
+    await pressButton('Remove step 1');
+    await pressButton('Add a step');
+    await pressButton('Save');
+
+    expect((await loadStoredApplications(context))[0]?.checklist).toEqual([checklist[1]]);
+  });
+
+  it('offers no 51st step', async () => {
+    await openEditForm({checklist: Array.from({length: 50}, () => buildChecklistItem())});
+
+    expect(screen.getByText('A checklist can have up to 50 steps.')).toBeVisible();
+    expect(screen.queryByText('Add a step')).toBeNull();
+  });
+
+  it('reschedules the reminders of an edited deadline', async () => {
+    const {services} = await openEditForm();
+
+    await pickDate('Deadline', '2027-06-30');
+    await pressButton('Save');
+
+    expect(listFireTimes(services.notifier)).toEqual(['2027-06-23 09:00', '2027-06-29 09:00']);
+  });
+
+  it('asks before discarding changes', async () => {
+    await openBlankForm();
+
+    await enterText('Title', 'Sasol');
+    await pressButton('Back');
+
+    expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+  });
+});
+
+describe('adding a course', () => {
+  async function openCourseForm(overrides: Partial<Course>, options?: RenderOptions) {
+    const courses = [buildCourse({name: 'LLB', ...overrides})];
+    const context = await renderTracker([], {catalogue: {courses}, ...options});
+    await pressButton(/Find a course/);
+    await pressButton('LLB');
+    await pressButton('Add to tracker');
+    return context;
+  }
+
+  it('tracks a closed course by its expected date in two taps', async () => {
+    const context = await openCourseForm({closesOn: '2026-09-30'});
+
+    await pressButton('Save');
+
+    expect(await loadStoredApplications(context)).toMatchObject([
+      {
+        title: 'LLB',
+        deadline: '2027-09-30',
+        isDeadlineExpected: true,
+        catalogueClosesOn: '2026-09-30',
+      },
+    ]);
+  });
+
+  it('asks for a deadline when the course has no date', async () => {
+    await openCourseForm({closesOn: null});
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Choose a deadline.');
+  });
+
+  it('opens the application of a course that is already tracked', async () => {
+    await openCourseForm({closesOn: '2027-09-30'});
+    await pressButton('Save');
+
+    await pressButton('View in tracker');
+
+    expect(screen.getByRole('button', {name: 'Start application'})).toBeVisible();
+  });
+
+  it('tells a Grade 11 learner when applications are made', async () => {
+    await openCourseForm({}, {profile: {grade: 11}});
+
+    expect(screen.getByText(/University applications are made in Grade 12/)).toBeVisible();
+  });
+});
+
+describe('a tracked course', () => {
+  const course = buildCourse({closesOn: '2027-09-15'});
+  const row = {
+    kind: 'course',
+    refId: course.id,
+    title: 'LLB',
+    deadline: '2027-09-30',
+    isDeadlineExpected: true,
+    catalogueClosesOn: '2026-09-30',
+  } as const;
+
+  it.each([
+    ['Use new date', 'KU · Due 15 Sep', '2027-09-08 09:00'],
+    ['Keep my date', 'KU · Expected 30 Sep', '2027-09-23 09:00'],
+  ])('resolves a date change with "%s"', async (label, expectedText, expectedFireTime) => {
+    const {services} = await renderTracker([row], {catalogue: {courses: [course]}});
+
+    await pressButton(label);
+
+    expect(screen.queryByText('Date changed')).toBeNull();
+    expect(screen.getByText(expectedText)).toBeVisible();
+    expect(listFireTimes(services.notifier)[0]).toBe(expectedFireTime);
+  });
+
+  it('says that a changed date has already passed', async () => {
+    await renderTracker([row], {catalogue: {courses: [{...course, closesOn: '2027-01-07'}]}});
+
+    expect(
+      await screen.findByText('Closed on 7 Jan 2027. Expected again around 7 Jan 2028.'),
+    ).toBeVisible();
+  });
+
+  it('links back to the course', async () => {
+    await renderTracker([row], {catalogue: {courses: [course]}});
+
+    await pressButton(/LLB/);
+    await pressButton('View course');
+
+    expect(screen.getByRole('heading', {name: course.name})).toBeVisible();
+  });
+
+  it('keeps its title when it is no longer listed', async () => {
+    await renderTracker([row]);
+
+    expect(await screen.findByRole('button', {name: 'No longer listed'})).toHaveTextContent(/LLB/);
+  });
+});
