@@ -59,6 +59,9 @@ test('tracker list, calendar and details', async ({app, page, t, captureScreen})
   await app.openTab(t('common.tabs.Home'));
   await app.pressCard('BSc Computer Science');
   await captureScreen('tracker-detail');
+  await app.pressButton(t('common.edit'));
+  await captureScreen('tracker-form-edit');
+  await app.pressButton(t('common.back'));
   await app.pressButton(t('tracker.delete.action'));
   await captureScreen('tracker-detail-delete');
   await app.pressButton(t('common.cancel'));

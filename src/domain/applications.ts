@@ -28,6 +28,11 @@ export function isAwaitingSubmission({status}: Pick<Application, 'status'>): boo
   return status === 'planned' || status === 'inProgress';
 }
 
+/** Milestones apply only while this is true. An accepted offer can still need a reply. */
+export function isActive({status}: Pick<Application, 'status'>): boolean {
+  return status !== 'rejected' && status !== 'withdrawn';
+}
+
 export function countDoneItems(checklist: ChecklistItem[]): number {
   return checklist.filter(item => item.done).length;
 }

@@ -1,5 +1,5 @@
 import type {Application, ChecklistItem} from '../api/types';
-import {isAwaitingSubmission} from './applications';
+import {isActive, isAwaitingSubmission} from './applications';
 import type {IsoDate} from './dates';
 
 /** An application's deadline, or a milestone: a checklist item that has a due date. */
@@ -14,7 +14,7 @@ export interface TrackerEvent {
   isPending: boolean;
 }
 
-export function getDeadlineEvent(application: Application): TrackerEvent {
+function getDeadlineEvent(application: Application): TrackerEvent {
   return {
     key: `${application.id}:deadline`,
     application,
@@ -25,7 +25,6 @@ export function getDeadlineEvent(application: Application): TrackerEvent {
 }
 
 function listMilestoneEvents(application: Application): TrackerEvent[] {
-  const isActive = application.status !== 'rejected' && application.status !== 'withdrawn';
   return application.checklist.flatMap(milestone =>
     milestone.dueOn === null
       ? []
@@ -34,7 +33,7 @@ function listMilestoneEvents(application: Application): TrackerEvent[] {
           application,
           milestone,
           date: milestone.dueOn,
-          isPending: isActive && !milestone.done,
+          isPending: isActive(application) && !milestone.done,
         },
   );
 }

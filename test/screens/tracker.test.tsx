@@ -2,8 +2,9 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 
 import * as dateChangeNotice from '../../src/screens/tracker/DateChangeNotice';
 import {buildApplication, buildChecklistItem} from '../factories/applications';
+import type {FakeNotifier} from '../fakes/FakeNotifier';
 import {listFireTimes} from '../support/reminders';
-import {restartApp, type TestContext} from '../support/renderApp';
+import {restartApp} from '../support/renderApp';
 import {loadStoredApplications, renderTracker} from '../support/tracker';
 import {pressButton, pressCheckbox, returnToApp, setSwitch} from '../support/userActions';
 
@@ -125,8 +126,13 @@ describe('ticking a checklist item', () => {
 });
 
 describe('reminders', () => {
-  function denyPermission({services}: TestContext) {
-    services.notifier.permissionAnswer = 'denied';
+  async function enableFirstReminder(notifierState: Partial<FakeNotifier>) {
+    const {services} = await renderTracker([{...LLB, remind7d: false, remind1d: false}]);
+    const notifier = Object.assign(services.notifier, notifierState);
+    await pressButton(/LLB/);
+    await setSwitch('1 day before', true);
+    await pressButton('Back');
+    return notifier;
   }
 
   it('cancels a reminder that is switched off', async () => {
@@ -139,7 +145,7 @@ describe('reminders', () => {
   });
 
   it('links to the system settings when permission is denied', async () => {
-    const {notifier} = (await renderTracker([LLB], {prepare: denyPermission})).services;
+    const notifier = await enableFirstReminder({permissionAnswer: 'denied'});
 
     await pressButton('Open settings');
 
@@ -148,26 +154,24 @@ describe('reminders', () => {
   });
 
   it('schedules what is due when permission is granted later', async () => {
-    const {notifier} = (await renderTracker([LLB], {prepare: denyPermission})).services;
+    const notifier = await enableFirstReminder({permissionAnswer: 'denied'});
     await screen.findByText('Notifications are off');
 
     notifier.permission = 'granted';
     await returnToApp();
 
-    expect(notifier.scheduled.size).toBe(2);
+    expect(notifier.scheduled.size).toBe(1);
     expect(screen.queryByText('Notifications are off')).toBeNull();
   });
 
   it('offers a retry when scheduling fails', async () => {
-    const {services} = await renderTracker([LLB], {
-      prepare: context => (context.services.notifier.pendingFailureCount = Infinity),
-    });
+    const notifier = await enableFirstReminder({pendingFailureCount: Infinity});
     await screen.findByText('Reminders need attention');
 
-    services.notifier.pendingFailureCount = 0;
+    notifier.pendingFailureCount = 0;
     await pressButton('Try again');
 
-    expect(services.notifier.scheduled.size).toBe(2);
+    expect(notifier.scheduled.size).toBe(1);
   });
 });
 

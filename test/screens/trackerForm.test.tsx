@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import type {Application, Course} from '../../src/api/types';
 import {buildChecklistItem} from '../factories/applications';
-import {buildCourse} from '../factories/catalogue';
+import {buildBursary, buildCourse} from '../factories/catalogue';
 import {listFireTimes} from '../support/reminders';
 import type {RenderOptions} from '../support/renderApp';
 import {loadStoredApplications, renderTracker} from '../support/tracker';
@@ -99,6 +99,16 @@ describe('form', () => {
     expect((await loadStoredApplications(context))[0]?.checklist).toEqual([checklist[1]]);
   });
 
+  it('removes the step that is being edited', async () => {
+    const context = await openEditForm({checklist: [buildChecklistItem({text: 'Pay'})]});
+
+    await pressButton('Pay');
+    await pressButton('Remove step 1');
+    await pressButton('Save');
+
+    expect((await loadStoredApplications(context))[0]?.checklist).toEqual([]);
+  });
+
   it('offers no 51st step', async () => {
     await openEditForm({checklist: Array.from({length: 50}, () => buildChecklistItem())});
 
@@ -167,10 +177,31 @@ describe('adding a course', () => {
     expect(screen.getByRole('button', {name: 'Start application'})).toBeVisible();
   });
 
+  it('warns that a health course may close before the general date', async () => {
+    await openCourseForm({field: 'health', closesOn: null});
+
+    expect(screen.getByText('May close earlier')).toBeVisible();
+  });
+
   it('tells a Grade 11 learner when applications are made', async () => {
     await openCourseForm({}, {profile: {grade: 11}});
 
     expect(screen.getByText(/University applications are made in Grade 12/)).toBeVisible();
+  });
+});
+
+it('tracks an open bursary by its closing date in two taps', async () => {
+  const bursary = buildBursary({closesOn: '2027-03-31'});
+  const {services} = await renderTracker([], {catalogue: {bursaries: [bursary]}});
+  await pressButton(/Find a bursary/);
+  await pressButton(bursary.title);
+
+  await pressButton('Add to tracker');
+  await pressButton('Save');
+
+  expect([...services.notifier.scheduled.values()][0]).toMatchObject({
+    title: 'Karoo Bursary · Karoo Trust',
+    body: 'The deadline is in 7 days, on 31 Mar 2027.',
   });
 });
 

@@ -2,7 +2,7 @@ import {createI18n} from '../../src/i18n';
 import {listExpectedReminders} from '../../src/domain/reminders';
 import {buildNotification} from '../../src/services/reminders/notifications';
 import {clearUserData} from '../../src/store';
-import {deleteApplication, saveApplication} from '../../src/store/applications';
+import {deleteApplication} from '../../src/store/applications';
 import {buildApplication, buildChecklistItem} from '../factories/applications';
 import {FakeNotifier} from '../fakes/FakeNotifier';
 import {setCurrentTime} from '../support/clock';

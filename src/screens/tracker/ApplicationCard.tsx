@@ -11,6 +11,7 @@ import {DaysLeftPill} from '../../components/DaysLeftPill';
 import {IconLabel} from '../../components/IconLabel';
 import {Pill} from '../../components/Pill';
 import {Touchable} from '../../components/Touchable';
+import {TrailingPill} from '../../components/TrailingPill';
 import {useCatalogue} from '../../context/CatalogueContext';
 import {useReminders} from '../../context/RemindersContext';
 import {useToday} from '../../context/TodayContext';
@@ -24,13 +25,13 @@ import {ChecklistProgress} from './ChecklistProgress';
 import {DateChangeNotice} from './DateChangeNotice';
 import {STATUS_APPEARANCE} from './statusAppearance';
 
-function formatDeadline(
-  {deadline, isDeadlineExpected}: Application,
-  today: IsoDate,
-  t: TFunction,
-): string {
+function formatDeadline(application: Application, today: IsoDate, t: TFunction): string {
+  const {deadline, isDeadlineExpected} = application;
   const isThisYear = splitIsoDate(deadline).year === splitIsoDate(today).year;
   const date = isThisYear ? formatDayAndMonth(deadline, t) : formatDate(deadline, t);
+  if (!isAwaitingSubmission(application)) {
+    return t('tracker.deadlineDate', {date});
+  }
   return t(isDeadlineExpected ? 'catalogue.window.expected' : 'tracker.due', {date});
 }
 
@@ -57,6 +58,7 @@ export const ApplicationCard = memo(({application}: {application: Application}):
   const {id, title, deadline, status, checklist} = application;
   const appearance = STATUS_APPEARANCE[status];
   const isPending = isAwaitingSubmission(application);
+  const canRemind = isPending && deadline > localDate;
   return (
     <Card edgeColor={tones[appearance.tone].foreground}>
       {/* The notice's buttons lie outside this one, for screen readers. */}
@@ -78,13 +80,13 @@ export const ApplicationCard = memo(({application}: {application: Application}):
           {isPending ? (
             <DaysLeftPill date={deadline} today={localDate} />
           ) : (
-            <Pill {...appearance} label={t(`tracker.statuses.${status}`)} />
+            <TrailingPill {...appearance} label={t(`tracker.statuses.${status}`)} />
           )}
         </View>
-        {(isPending || checklist.length > 0) && (
-          <View style={layout.row}>
+        {(canRemind || checklist.length > 0) && (
+          <View style={layout.grid}>
             {checklist.length > 0 && <ChecklistProgress checklist={checklist} />}
-            {isPending && <ReminderLabel application={application} />}
+            {canRemind && <ReminderLabel application={application} />}
           </View>
         )}
         {isNoLongerListed(catalogue, application) && (

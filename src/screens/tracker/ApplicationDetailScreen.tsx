@@ -8,13 +8,12 @@ import {DetailHeader} from '../../components/DetailHeader';
 import {EmptyState} from '../../components/EmptyState';
 import {IconButton} from '../../components/IconButton';
 import {Notice} from '../../components/Notice';
-import {Pill} from '../../components/Pill';
 import {ScrollBody} from '../../components/ScrollBody';
 import {SectionHeader} from '../../components/SectionHeader';
 import {TextLink} from '../../components/TextLink';
 import {Screen} from '../../containers/Screen';
 import {useCatalogue} from '../../context/CatalogueContext';
-import {getNextStatuses} from '../../domain/applications';
+import {getNextStatuses, isActive} from '../../domain/applications';
 import {findTrackedRecord, isNoLongerListed} from '../../domain/trackedRecords';
 import {useOpenRecord} from '../../hooks/useOpenRecord';
 import {joinDetails} from '../../i18n/format';
@@ -26,7 +25,6 @@ import {ChecklistSection} from './ChecklistSection';
 import {DeadlineCard} from './DeadlineCard';
 import {DeleteApplicationButton} from './DeleteApplicationButton';
 import {ReminderToggles} from './ReminderToggles';
-import {STATUS_APPEARANCE} from './statusAppearance';
 import {StatusButton} from './StatusButton';
 import {useUpdateApplication} from './useUpdateApplication';
 
@@ -77,7 +75,8 @@ export function ApplicationDetailScreen({
       headerActions={
         <>
           <IconButton icon="pencil-outline" label={t('common.edit')} onPress={openForm} />
-          <DeleteApplicationButton onConfirm={handleDelete} />
+          {/* A notification press can change `id` while the dialog is open. */}
+          <DeleteApplicationButton key={id} onConfirm={handleDelete} />
         </>
       }
       footer={
@@ -90,11 +89,10 @@ export function ApplicationDetailScreen({
           <AppText role="heading" variant="headline">
             {title}
           </AppText>
-          <AppText tone="neutral">
-            {joinDetails(t(`tracker.kinds.${kind}`), record?.providerName)}
-          </AppText>
           <View style={layout.spreadRow}>
-            <Pill {...STATUS_APPEARANCE[status]} label={t(`tracker.statuses.${status}`)} />
+            <AppText tone="neutral" style={layout.fill}>
+              {joinDetails(t(`tracker.kinds.${kind}`), record?.providerName)}
+            </AppText>
             {record && (
               <TextLink
                 icon="chevron-right"
@@ -120,10 +118,12 @@ export function ApplicationDetailScreen({
           onChange={items => updateApplication({checklist: items})}
           onEdit={openForm}
         />
-        <ReminderToggles
-          values={application}
-          onChange={(name, value) => updateApplication({[name]: value})}
-        />
+        {isActive(application) && (
+          <ReminderToggles
+            values={application}
+            onChange={(name, value) => updateApplication({[name]: value})}
+          />
+        )}
         {notes !== '' && (
           <>
             <SectionHeader title={t('tracker.form.notes')} />

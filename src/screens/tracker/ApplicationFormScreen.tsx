@@ -16,8 +16,6 @@ import {Screen} from '../../containers/Screen';
 import {useCatalogue} from '../../context/CatalogueContext';
 import {useShowToast} from '../../context/ToastContext';
 import {useToday} from '../../context/TodayContext';
-import {mayCloseEarlier} from '../../domain/applicationWindow';
-import {findRecord} from '../../domain/catalogue';
 import type {RootScreenProps, RootStackParamList} from '../../navigation/types';
 import {saveApplication, selectApplication} from '../../store/applications';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
@@ -30,6 +28,7 @@ import {
   type ApplicationValues,
 } from './applicationForm';
 import {ChecklistEditor} from './ChecklistEditor';
+import {EarlyClosingNotice} from './EarlyClosingNotice';
 import {FormTextField} from './FormTextField';
 import {ReminderToggles} from './ReminderToggles';
 
@@ -54,7 +53,6 @@ function useInitialDraft(params: RootStackParamList['ApplicationForm']): Applica
 
 function useDeadlineHint(draft: ApplicationDraft, deadline: string): string | undefined {
   const {t} = useTranslation();
-  const catalogue = useCatalogue();
   const {localDate} = useToday();
   if (deadline === '') {
     return draft.refId === null ? undefined : t('tracker.form.undatedHint');
@@ -62,14 +60,8 @@ function useDeadlineHint(draft: ApplicationDraft, deadline: string): string | un
   if (deadline < localDate) {
     return t('tracker.form.pastHint');
   }
-  if (deadline !== draft.deadline) {
-    return undefined;
-  }
-  if (draft.isDeadlineExpected) {
-    return t('tracker.expectedHint');
-  }
-  const course = catalogue && draft.refId !== null && findRecord(catalogue, 'course', draft.refId);
-  return course && mayCloseEarlier(course) ? t('tracker.form.mayCloseEarlierHint') : undefined;
+  const isExpected = draft.isDeadlineExpected && deadline === draft.deadline;
+  return isExpected ? t('tracker.expectedHint') : undefined;
 }
 
 export function ApplicationFormScreen({
@@ -105,7 +97,7 @@ export function ApplicationFormScreen({
   function saveValues(values: ApplicationValues): void {
     dispatch(saveApplication(applyFormValues(draft, values, storedRow)));
     setIsSaved(true);
-    // The other ways in return to a screen that shows the application.
+    // In every other case the previous screen shows the saved application.
     if (!isEditing && draft.refId !== null) {
       showToast(t('tracker.form.added'));
     }
@@ -154,6 +146,7 @@ export function ApplicationFormScreen({
           value={deadline.value || null}
           onChange={deadline.onChange}
         />
+        <EarlyClosingNotice refId={draft.refId} />
         <ChecklistEditor control={control} />
         <ReminderToggles
           values={{remind7d, remind1d}}

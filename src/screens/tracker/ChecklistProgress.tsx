@@ -27,5 +27,5 @@ export function ChecklistProgress({checklist}: {checklist: ChecklistItem[]}): Re
 }
 
 const styles = StyleSheet.create({
-  progress: {flexGrow: 1, flexShrink: 1},
+  progress: {flexGrow: 1, minWidth: '55%'},
 });

@@ -6,12 +6,16 @@ import type {Application} from '../../api/types';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {DaysLeftPill} from '../../components/DaysLeftPill';
+import {Divider} from '../../components/Divider';
 import {IconTile} from '../../components/IconTile';
+import {Pill} from '../../components/Pill';
 import {useToday} from '../../context/TodayContext';
 import {isAwaitingSubmission} from '../../domain/applications';
 import {formatDate} from '../../i18n/format';
 import {layout} from '../../theme';
 import {DateChangeNotice} from './DateChangeNotice';
+import {EarlyClosingNotice} from './EarlyClosingNotice';
+import {STATUS_APPEARANCE} from './statusAppearance';
 import {StatusStepper} from './StatusStepper';
 
 export function DeadlineCard({application}: {application: Application}): ReactNode {
@@ -37,7 +41,13 @@ export function DeadlineCard({application}: {application: Application}): ReactNo
       {isPending && isDeadlineExpected && (
         <AppText tone="neutral">{t('tracker.expectedHint')}</AppText>
       )}
+      {isPending && <EarlyClosingNotice refId={application.refId} />}
       <DateChangeNotice application={application} />
+      <Divider />
+      <View style={layout.spreadRow}>
+        <AppText tone="neutral">{t('tracker.detail.status')}</AppText>
+        <Pill {...STATUS_APPEARANCE[status]} label={t(`tracker.statuses.${status}`)} />
+      </View>
       {status !== 'withdrawn' && <StatusStepper status={status} />}
     </Card>
   );
