@@ -86,7 +86,7 @@ export function sortGuidesByAudience(guides: readonly Resource[], role: Role): R
   ];
 }
 
-const INSTITUTION_TYPE_RANKS: Record<InstitutionType, number> = {
+export const INSTITUTION_TYPE_RANKS: Record<InstitutionType, number> = {
   university: 0,
   tvet: 1,
   private: 2,

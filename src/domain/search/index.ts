@@ -2,9 +2,9 @@ import type {RecordKind} from '../../api/types';
 import type {Catalogue, RecordByKind} from '../catalogue';
 import {getSearchIndex, normaliseText, type SearchIndex} from './searchIndex';
 import {SHORT_FORMS} from './shortForms';
-import {startsWithOneTypo} from './typos';
+import {findCorrections} from './typos';
 
-const STOP_WORDS = new Set(['and', 'at', 'for', 'in', 'of', 'the']);
+const STOP_WORDS = new Set(['and', 'at', 'course', 'courses', 'for', 'in', 'of', 'the']);
 const MIN_TYPO_WORD_LENGTH = 4;
 
 export type SearchResults = {[Kind in RecordKind]: RecordByKind[Kind][]};
@@ -13,7 +13,13 @@ export type SearchResults = {[Kind in RecordKind]: RecordByKind[Kind][]};
 type Term = string[];
 
 function splitQuery(query: string): string[] {
-  const words = normaliseText(query).split(' ').filter(Boolean);
+  const words = normaliseText(query)
+    // "B Com" and "B Sc" are one word each.
+    .replace(/\bb (\w+)/g, (match, suffix) =>
+      SHORT_FORMS.has(`b${suffix}`) ? `b${suffix}` : match,
+    )
+    .split(' ')
+    .filter(Boolean);
   const significantWords = words.filter(word => !STOP_WORDS.has(word));
   return significantWords.length > 0 ? significantWords : words;
 }
@@ -25,11 +31,9 @@ function createTerm(word: string): Term {
 }
 
 function createTypoTerm(word: string, knownWords: string[]): Term {
-  const corrections =
-    word.length < MIN_TYPO_WORD_LENGTH
-      ? []
-      : knownWords.filter(known => startsWithOneTypo(known, word));
-  return [...createTerm(word), ...corrections.map(correction => ` ${correction} `)];
+  return word.length < MIN_TYPO_WORD_LENGTH
+    ? []
+    : findCorrections(word, knownWords).map(correction => ` ${correction}`);
 }
 
 function matchesTerm(text: string, term: Term): boolean {
@@ -45,18 +49,19 @@ function matchesTerm(text: string, term: Term): boolean {
 /** Returns the matching records, those whose title matches more of the terms first. */
 function matchRecords<Item>(index: SearchIndex<Item>, terms: Term[]): Item[] {
   let entries = index.entries;
-  for (const term of terms) {
+  // People type the general words first ("bachelor of ..."), so the last term excludes the most.
+  for (const term of [...terms].reverse()) {
     entries = entries.filter(entry => matchesTerm(entry.text, term));
   }
-  const recordsByRank: Item[][] = [];
-  for (const {record, title} of entries) {
+  const recordsByRank = Array.from({length: terms.length + 1}, (): Item[] => []);
+  entries.forEach(({record, title}) => {
     let rank = 0;
-    for (const term of terms) {
-      rank += matchesTerm(title, term) ? 0 : 1;
+    for (let termIndex = 0; termIndex < terms.length; termIndex += 1) {
+      rank += matchesTerm(title, terms[termIndex]!) ? 0 : 1;
     }
-    (recordsByRank[rank] ??= []).push(record);
-  }
-  return recordsByRank.flat();
+    recordsByRank[rank]!.push(record);
+  });
+  return ([] as Item[]).concat(...recordsByRank);
 }
 
 function searchKind<Kind extends RecordKind>(
@@ -70,20 +75,25 @@ function searchKind<Kind extends RecordKind>(
     return [...catalogue.recordsById[kind].values()];
   }
   const index = getSearchIndex(catalogue, kind);
-  return matchRecords(
-    index,
-    words.map(word => (allowsTypos ? createTypoTerm(word, index.words) : createTerm(word))),
-  );
+  const terms = words.map(word => {
+    if (SHORT_FORMS.has(word) || index.vocabulary.includes(` ${word}`)) {
+      return createTerm(word);
+    }
+    return allowsTypos ? createTypoTerm(word, index.words) : [];
+  });
+  return terms.every(term => term.length > 0) ? matchRecords(index, terms) : [];
 }
 
-/** Returns the records that match every word of `query` by prefix; all of them if it is blank. */
+/**
+ * Returns the records that match every word of `query` by prefix; all of them if it is blank.
+ * A word that matches no record may have one typo.
+ */
 export function searchRecords<Kind extends RecordKind>(
   catalogue: Catalogue,
   kind: Kind,
   query: string,
 ): RecordByKind[Kind][] {
-  const records = searchKind(catalogue, kind, query, false);
-  return records.length > 0 ? records : searchKind(catalogue, kind, query, true);
+  return searchKind(catalogue, kind, query, true);
 }
 
 /** Searches every kind, and allows typos only when no kind has a match. */
