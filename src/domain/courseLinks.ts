@@ -3,6 +3,7 @@ import {getWindowStatus} from './applicationWindow';
 import {getCourseInstitution, type Catalogue} from './catalogue';
 import {isPostgraduateCourse} from './catalogueFilters';
 import type {IsoDate} from './dates';
+import {filterBursaries, groupBursaries} from './funding';
 
 /** A university's fee, channel and application page are for its undergraduate courses only. */
 export function inheritsApplicationDetails(course: Course, institution: Institution): boolean {
@@ -38,12 +39,9 @@ export function selectCourseBursaries(
   const studyLevel = getCourseStudyLevel(catalogue, course);
   const isOpen = (bursary: Bursary): boolean => getWindowStatus(bursary, today) === 'open';
   const namesField = (bursary: Bursary): boolean => bursary.fields.includes(course.field);
-  return catalogue.bursaries
-    .filter(
-      bursary =>
-        bursary.studyLevels.includes(studyLevel) &&
-        (namesField(bursary) || bursary.fields.includes('any')),
-    )
+  const matches = filterBursaries(catalogue.bursaries, {field: course.field, studyLevel}, today);
+  return groupBursaries(matches, today)
+    .flatMap(section => section.bursaries)
     .sort(
       (left, right) =>
         Number(isOpen(right)) - Number(isOpen(left)) ||

@@ -1,5 +1,5 @@
 import type {Course, RecordKind, ResourceTopic, Role} from '../api/types';
-import type {Catalogue, CatalogueRecord} from './catalogue';
+import {getCareerCourses, type Catalogue, type CatalogueRecord} from './catalogue';
 import {
   filterCareers,
   filterCourses,
@@ -18,8 +18,6 @@ export type ExploreKind = Exclude<RecordKind, 'bursary'>;
 
 export interface ExploreFilters extends CourseFilters {
   topic?: ResourceTopic | null;
-  /** True lists postgraduate courses for a school audience too. */
-  includesPostgraduate?: boolean;
 }
 
 export interface ExploreRequest {
@@ -33,7 +31,7 @@ export interface ExploreRequest {
 export interface ExploreResults {
   records: CatalogueRecord[];
   /** The postgraduate courses that match but are left out of `records`. */
-  hiddenCourseCount: number;
+  hiddenCourses: Course[];
 }
 
 /** The order without a query: qualified courses, then those at the level that `role` looks for. */
@@ -56,27 +54,33 @@ export function sortCoursesByRelevance(
   return qualified.concat(preferred, others);
 }
 
+/** A query that names no course, such as "pharmacist", finds the courses that lead to that career. */
+function searchCourses(catalogue: Catalogue, query: string): Course[] {
+  const courses = searchRecords(catalogue, 'course', query);
+  if (courses.length > 0) {
+    return courses;
+  }
+  const careers = searchRecords(catalogue, 'career', query);
+  return [...new Set(careers.flatMap(career => getCareerCourses(catalogue, career)))];
+}
+
 function findCourses(
   catalogue: Catalogue,
   {query, filters, role, eligibilityByCourseId}: ExploreRequest,
 ): ExploreResults {
   const matches = filterCourses(
     catalogue,
-    searchRecords(catalogue, 'course', query),
+    searchCourses(catalogue, query),
     filters,
     eligibilityByCourseId,
   );
-  const audienceMatches =
-    isSchoolAudience(role) && !filters.includesPostgraduate
-      ? matches.filter(course => !isPostgraduateCourse(course))
-      : matches;
+  const courses =
+    query.trim() === '' ? sortCoursesByRelevance(matches, role, eligibilityByCourseId) : matches;
+  const hiddenCourses = isSchoolAudience(role) ? courses.filter(isPostgraduateCourse) : [];
   // When only postgraduate courses match, the user asked for them.
-  const courses = audienceMatches.length > 0 ? audienceMatches : matches;
-  return {
-    records:
-      query.trim() === '' ? sortCoursesByRelevance(courses, role, eligibilityByCourseId) : courses,
-    hiddenCourseCount: matches.length - courses.length,
-  };
+  return hiddenCourses.length === 0 || hiddenCourses.length === courses.length
+    ? {records: courses, hiddenCourses: []}
+    : {records: courses.filter(course => !isPostgraduateCourse(course)), hiddenCourses};
 }
 
 export function findExploreResults(catalogue: Catalogue, request: ExploreRequest): ExploreResults {
@@ -99,5 +103,5 @@ export function findExploreResults(catalogue: Catalogue, request: ExploreRequest
       break;
     }
   }
-  return {records, hiddenCourseCount: 0};
+  return {records, hiddenCourses: []};
 }

@@ -23,12 +23,12 @@ function formatMinimum({minLevel, minPercent}: SubjectOption, t: TFunction): str
   return minPercent ? `${minPercent}%` : t('courses.requirements.level', {level: minLevel});
 }
 
-/** Options of one family and one minimum share a name: "English" or "Another language". */
-function getSubjectFamily(subjectCode: SubjectCode): string {
+/** "English" at either level, "Another language" for any other language, or the subject's name. */
+export function formatSubjectFamily(subjectCode: SubjectCode, t: TFunction): string {
   if (isEnglish(subjectCode)) {
-    return 'english';
+    return t('admission.english');
   }
-  return isLanguage(subjectCode) ? 'language' : subjectCode;
+  return isLanguage(subjectCode) ? t('admission.anotherLanguage') : t(`subjects.${subjectCode}`);
 }
 
 function formatAlternatives(options: SubjectOption[], t: TFunction): string[] {
@@ -51,10 +51,10 @@ function describeSubjectRequirement(
   t: TFunction,
 ): RequirementText {
   const minimum = formatMinimum(option, t);
+  const family = formatSubjectFamily(option.subjectCode, t);
   const namedOptions = group.anyOf.filter(
     other =>
-      getSubjectFamily(other.subjectCode) === getSubjectFamily(option.subjectCode) &&
-      formatMinimum(other, t) === minimum,
+      formatSubjectFamily(other.subjectCode, t) === family && formatMinimum(other, t) === minimum,
   );
   return {
     name: formatSubjectGroup({anyOf: namedOptions}, t),

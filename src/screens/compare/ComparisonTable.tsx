@@ -48,7 +48,9 @@ function ColumnHeader({
         aria-label={t('compare.open', names)}
         onPress={() => openRecord({kind: 'course', id: course.id})}
         style={layout.tightStack}>
-        <Monogram institution={institution} size={40} />
+        <View style={layout.row}>
+          <Monogram institution={institution} size={40} />
+        </View>
         <AppText variant="captionStrong">{course.name}</AppText>
         <AppText variant="caption" tone="neutral">
           {institution.name}
@@ -171,5 +173,5 @@ const styles = StyleSheet.create({
   divided: {borderLeftWidth: 1},
   value: {gap: 2},
   removeButton: {position: 'absolute', top: 0, right: 0},
-  trackButton: {gap: spacing.xs, paddingHorizontal: spacing.xs},
+  trackButton: {flexGrow: 1, gap: 0, paddingHorizontal: spacing.xs},
 });

@@ -15,6 +15,7 @@ import {formatDate, joinDetails} from '../../i18n/format';
 import {
   describeRequirement,
   formatScoreVariants,
+  formatSubjectFamily,
   type RequirementText,
 } from '../../i18n/requirementText';
 import type {Tone} from '../../theme';
@@ -74,12 +75,14 @@ function buildRequirementCell(
     : {text: minimum, notes: isUnmet ? notes : [], isUnmet};
 }
 
-/** Unmet and higher minimums come first, since two groups of one course can name one subject. */
-function listSubjectTexts(
-  course: Course,
-  marks: Mark[] | null,
-  t: TFunction,
-): (RequirementText & {isMet: boolean | null})[] {
+interface SubjectEntry extends RequirementText {
+  /** Entries of one family share a row. */
+  family: string;
+  isMet: boolean | null;
+}
+
+/** Unmet and higher minimums come first, since a cell shows only the first entry of its family. */
+function listSubjectEntries(course: Course, marks: Mark[] | null, t: TFunction): SubjectEntry[] {
   return listRequirements(course, marks)
     .filter(requirement => requirement.kind === 'subject')
     .sort(
@@ -87,33 +90,45 @@ function listSubjectTexts(
         Number(left.isMet) - Number(right.isMet) ||
         getMinimumPercent(right.option) - getMinimumPercent(left.option),
     )
-    .map(requirement => ({...describeRequirement(requirement, t), isMet: requirement.isMet}));
+    .map(requirement => ({
+      ...describeRequirement(requirement, t),
+      family: formatSubjectFamily(requirement.option.subjectCode, t),
+      isMet: requirement.isMet,
+    }));
+}
+
+function buildSubjectCell(
+  course: Course,
+  entry: SubjectEntry | undefined,
+  t: TFunction,
+): ComparisonCell | null {
+  if (entry === undefined) {
+    const isFullyEncoded = course.minAps !== null && !hasUnencodedRequirements(course);
+    return isFullyEncoded ? {text: t('compare.notNeeded')} : null;
+  }
+  const {name, family, minimum, alternatives, isMet} = entry;
+  return {
+    text: minimum,
+    notes: [...(name === family ? [] : [name]), ...(isMet ? [] : alternatives)],
+    isUnmet: isMet === false,
+  };
 }
 
 function buildSubjectRows(courses: Course[], marks: Mark[] | null, t: TFunction): ComparisonRow[] {
-  const columns = courses.map(course => ({course, subjects: listSubjectTexts(course, marks, t)}));
-  const actualByName = new Map(
-    columns.flatMap(({subjects}) => subjects.map(({name, actual}) => [name, actual])),
-  );
+  const entriesByColumn = courses.map(course => listSubjectEntries(course, marks, t));
+  const families = new Set(entriesByColumn.flat().map(({family}) => family));
 
-  return Array.from(actualByName, ([name, actual]) => ({
-    label: joinDetails(
-      name,
-      marks && t('compare.actual', {value: actual ?? t('courses.requirements.notTaken')}),
-    ),
-    cells: columns.map(({course, subjects}) => {
-      const subject = subjects.find(other => other.name === name);
-      if (subject === undefined) {
-        const isFullyEncoded = course.minAps !== null && !hasUnencodedRequirements(course);
-        return isFullyEncoded ? {text: t('compare.notNeeded')} : null;
-      }
-      return {
-        text: subject.minimum,
-        notes: subject.isMet ? [] : subject.alternatives,
-        isUnmet: subject.isMet === false,
-      };
-    }),
-  }));
+  return Array.from(families, family => {
+    const rowEntries = entriesByColumn.map(entries =>
+      entries.find(entry => entry.family === family),
+    );
+    const value =
+      rowEntries.find(entry => entry?.actual)?.actual ?? t('courses.requirements.notTaken');
+    return {
+      label: joinDetails(family, marks && t('compare.actual', {value})),
+      cells: courses.map((course, index) => buildSubjectCell(course, rowEntries[index], t)),
+    };
+  });
 }
 
 function buildClosingDateCell(
@@ -127,10 +142,11 @@ function buildClosingDateCell(
   }
   const expectedDate = getExpectedClosingDate(window, today);
   return {
-    text: expectedDate
-      ? t('catalogue.window.expected', {date: formatDate(expectedDate, t)})
-      : formatDate(window.closesOn, t),
-    notes: mayCloseEarlier(course) ? [t('catalogue.window.mayCloseEarlier')] : [],
+    text: formatDate(expectedDate ?? window.closesOn, t),
+    notes: [
+      ...(expectedDate ? [t('compare.expectedDate')] : []),
+      ...(mayCloseEarlier(course) ? [t('catalogue.window.mayCloseEarlier')] : []),
+    ],
   };
 }
 

@@ -4,8 +4,8 @@ import {View} from 'react-native';
 
 import type {CourseCondition} from '../../api/types';
 import {AppText} from '../../components/AppText';
-import {Card} from '../../components/Card';
 import {IconTile} from '../../components/IconTile';
+import {TitledCard} from '../../components/TitledCard';
 import {layout} from '../../theme';
 import type {Appearance} from '../../theme/appearance';
 
@@ -33,16 +33,13 @@ export function ConditionsCard({conditions}: {conditions: CourseCondition[]}): R
     return null;
   }
   return (
-    <Card>
-      <AppText role="heading" variant="subtitle">
-        {t('courses.conditions.title')}
-      </AppText>
+    <TitledCard title={t('courses.conditions.title')}>
       {explainedConditions.map(condition => (
         <View key={condition} style={layout.row}>
           <IconTile {...CONDITION_APPEARANCE[condition]} size={32} />
           <AppText style={layout.fill}>{t(`courses.conditions.${condition}`)}</AppText>
         </View>
       ))}
-    </Card>
+    </TitledCard>
   );
 }

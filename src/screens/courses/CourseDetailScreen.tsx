@@ -63,7 +63,7 @@ function CourseDetail({course, catalogue}: {course: Course; catalogue: Catalogue
       }>
       <ScrollBody>
         <DetailHeader>
-          <AppText role="heading" variant="headline">
+          <AppText role="heading" variant="headline" maxFontSizeMultiplier={1.4}>
             {course.name}
           </AppText>
           <ListRow

@@ -21,7 +21,12 @@ import {useScrollReset} from '../../hooks/useScrollReset';
 import type {RootScreenProps} from '../../navigation/types';
 import {layout} from '../../theme';
 
-const FILTER_NAMES: FilterName[] = ['isQualified', 'field', 'qualType', 'province'];
+/** Leaves out Province when every course is at one institution. */
+function listFilterNames(courses: Course[]): FilterName[] {
+  const names: FilterName[] = ['isQualified', 'field', 'qualType'];
+  const institutionCount = new Set(courses.map(course => course.institutionId)).size;
+  return institutionCount > 1 ? [...names, 'province'] : names;
+}
 
 /** Without a query, the courses keep the order of `courseIds`. */
 export function CourseListScreen({route}: RootScreenProps<'CourseList'>): ReactNode {
@@ -35,6 +40,10 @@ export function CourseListScreen({route}: RootScreenProps<'CourseList'>): ReactN
   const deferredQuery = useDeferredValue(query);
   const listRef = useScrollReset<Course>(deferredQuery, filters);
 
+  const listedCourses = useMemo(
+    () => (catalogue ? courseIds.flatMap(id => findRecord(catalogue, 'course', id) ?? []) : []),
+    [catalogue, courseIds],
+  );
   const courses = useMemo(() => {
     if (catalogue === null) {
       return [];
@@ -42,10 +51,10 @@ export function CourseListScreen({route}: RootScreenProps<'CourseList'>): ReactN
     const includedIds = new Set(courseIds);
     const matches =
       deferredQuery.trim() === ''
-        ? courseIds.flatMap(id => findRecord(catalogue, 'course', id) ?? [])
+        ? listedCourses
         : searchRecords(catalogue, 'course', deferredQuery).filter(({id}) => includedIds.has(id));
     return filterCourses(catalogue, matches, filters, eligibilityByCourseId);
-  }, [catalogue, courseIds, deferredQuery, filters, eligibilityByCourseId]);
+  }, [catalogue, courseIds, listedCourses, deferredQuery, filters, eligibilityByCourseId]);
 
   function clearFilters(): void {
     setQuery('');
@@ -73,7 +82,7 @@ export function CourseListScreen({route}: RootScreenProps<'CourseList'>): ReactN
             ListHeaderComponent={
               <View style={layout.tightStack}>
                 <CatalogueFilterChips
-                  names={FILTER_NAMES}
+                  names={listFilterNames(listedCourses)}
                   filters={filters}
                   onChange={setFilters}
                 />

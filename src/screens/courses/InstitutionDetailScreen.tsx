@@ -51,7 +51,7 @@ function InstitutionDetail({
           <View style={layout.row}>
             <Monogram institution={institution} size={56} />
             <View style={[layout.fill, layout.tightStack]}>
-              <AppText role="heading" variant="headline">
+              <AppText role="heading" variant="headline" maxFontSizeMultiplier={1.4}>
                 {name}
               </AppText>
               <AppText tone="neutral">

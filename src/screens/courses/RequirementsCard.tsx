@@ -1,6 +1,7 @@
 import type {TFunction} from 'i18next';
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
 import type {Course} from '../../api/types';
 import {AppText} from '../../components/AppText';
@@ -13,11 +14,10 @@ import {findMinimumMarkIncreases} from '../../domain/markIncreases';
 import type {Mark} from '../../domain/subjects';
 import {useEligibility} from '../../hooks/useEligibility';
 import {formatUnmetRequirement} from '../../i18n/admissionText';
-import {formatList} from '../../i18n/format';
 import {formatScoreVariants} from '../../i18n/requirementText';
 import {selectEligibilityMarks} from '../../store/apsResults';
 import {useAppSelector} from '../../store/hooks';
-import {useTheme, type Theme} from '../../theme';
+import {layout, spacing, useTheme, type Theme} from '../../theme';
 import {RequirementRow} from './RequirementRow';
 
 function getEdgeColor({status, unmetRequirements}: Eligibility, {colors, tones}: Theme): string {
@@ -43,11 +43,11 @@ function formatBadgeHeading({status, unmetRequirements}: Eligibility, t: TFuncti
 }
 
 function formatCheckReason({score, minimumScore}: Eligibility, t: TFunction): string {
-  if (minimumScore === null) {
-    return t('courses.checkReasons.noMinimum');
+  if (score === null) {
+    return t('courses.checkReasons.unknownScore');
   }
   return t(
-    score === null ? 'courses.checkReasons.unknownScore' : 'courses.checkReasons.otherRules',
+    minimumScore === null ? 'courses.checkReasons.noMinimum' : 'courses.checkReasons.otherRules',
   );
 }
 
@@ -57,20 +57,23 @@ function MarkIncreasesNotice({course, marks}: {course: Course; marks: Mark[]}): 
   if (increases === null || increases.length === 0) {
     return null;
   }
-  const steps = increases.map(({subjectCode, increase, targetPercent}) =>
-    t('courses.closestWay.increase', {
-      subject: t(`subjects.${subjectCode}`),
-      increase,
-      targetPercent,
-    }),
-  );
   return (
     <Notice
       tone="warning"
       icon="trending-up"
       title={t('courses.closestWay.title')}
-      message={formatList(steps, 'and', t)}
-    />
+      message={t('courses.closestWay.message', {count: increases.length})}>
+      {increases.map(({subjectCode, increase, targetPercent}) => (
+        <View key={subjectCode} accessible style={[layout.spreadRow, styles.increase]}>
+          <AppText tone="warning" style={layout.shrink}>
+            {t(`subjects.${subjectCode}`)}
+          </AppText>
+          <AppText variant="bodyStrong" tone="warning">
+            {t('courses.closestWay.increase', {increase, targetPercent})}
+          </AppText>
+        </View>
+      ))}
+    </Notice>
   );
 }
 
@@ -114,3 +117,7 @@ export function RequirementsCard({course}: {course: Course}): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  increase: {flexWrap: 'wrap', rowGap: 0, marginTop: spacing.xs},
+});

@@ -1,5 +1,5 @@
 import {useScrollToTop} from '@react-navigation/native';
-import {useMemo, type ReactNode} from 'react';
+import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -52,10 +52,16 @@ export function ExploreList({
   const refreshControl = useCatalogueRefreshControl();
   const listRef = useScrollReset<CatalogueRecord>(query, filters);
   useScrollToTop(listRef);
-  const {records, hiddenCourseCount} = useMemo(
+  const [showsHiddenCourses, setShowsHiddenCourses] = useState(false);
+  const results = useMemo(
     () => findExploreResults(catalogue, {kind, query, filters, role, eligibilityByCourseId}),
     [catalogue, kind, query, filters, role, eligibilityByCourseId],
   );
+  const records = useMemo(
+    () => (showsHiddenCourses ? [...results.records, ...results.hiddenCourses] : results.records),
+    [results, showsHiddenCourses],
+  );
+  const hiddenCourseCount = showsHiddenCourses ? 0 : results.hiddenCourses.length;
 
   return (
     <CardList
@@ -86,7 +92,7 @@ export function ExploreList({
             variant="outlined"
             isCompact
             label={t('explore.showPostgraduate', {count: hiddenCourseCount})}
-            onPress={() => onChangeFilters({...filters, includesPostgraduate: true})}
+            onPress={() => setShowsHiddenCourses(true)}
             style={styles.footer}
           />
         ) : null
