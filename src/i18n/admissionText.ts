@@ -4,8 +4,9 @@ import type {TFunction} from 'i18next';
 import type {ScoringMethod, SubjectCode, SubjectGroup} from '../api/types';
 import {getMaximumScore} from '../domain/admissionScore';
 import type {Requirement, SubjectRequirement} from '../domain/eligibility';
-import {isEnglish, isLanguage, SUBJECT_CATEGORIES} from '../domain/subjects';
+import {isLanguage, SUBJECT_CATEGORIES} from '../domain/subjects';
 import {formatList} from './format';
+import type {en} from './locales/en';
 
 const MAX_NAMED_SUBJECT_COUNT = 3;
 // A score in the hundreds means little without its maximum.
@@ -31,17 +32,22 @@ function isAnyLanguageLevel(subjectCode: SubjectCode): boolean {
   return isLanguage(subjectCode) || SUBJECT_CATEGORIES[subjectCode] === 'secondAdditionalLanguage';
 }
 
+/** Names a language without its level when `groupCodes` accepts it at both levels. */
+function formatGroupSubject(
+  subjectCode: SubjectCode,
+  groupCodes: SubjectCode[],
+  t: TFunction,
+): string {
+  const language = subjectCode.split('_')[0] as keyof typeof en.admission.languages;
+  const hasBothLevels =
+    groupCodes.includes(`${language}_HL`) && groupCodes.includes(`${language}_FAL`);
+  return hasBothLevels ? t(`admission.languages.${language}`) : t(`subjects.${subjectCode}`);
+}
+
 /** "English", "Mathematics or Technical Mathematics" or "Another language" */
 export function formatSubjectGroup(group: SubjectGroup, t: TFunction): string {
   const codes = group.anyOf.map(option => option.subjectCode);
-  const hasBothEnglishLevels = codes.filter(isEnglish).length === 2;
-  const names = [
-    ...new Set(
-      codes.map(code =>
-        hasBothEnglishLevels && isEnglish(code) ? t('admission.english') : t(`subjects.${code}`),
-      ),
-    ),
-  ];
+  const names = [...new Set(codes.map(code => formatGroupSubject(code, codes, t)))];
   if (names.length <= MAX_NAMED_SUBJECT_COUNT) {
     return formatList(names, 'or', t);
   }

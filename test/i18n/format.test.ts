@@ -41,6 +41,7 @@ it.each([
 
 it.each<[SubjectCode[], string]>([
   [['ENG_HL', 'ENG_FAL'], 'English'],
+  [['AFR_HL', 'AFR_FAL', 'XHO_HL', 'XHO_FAL'], 'Afrikaans or isiXhosa'],
   [['ENG_HL'], 'English Home Language'],
   [['MATH', 'TECH_MATH'], 'Mathematics or Technical Mathematics'],
   [['AFR_HL', 'ZUL_HL', 'XHO_FAL', 'FRA_SAL'], 'Another language'],
