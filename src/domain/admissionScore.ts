@@ -15,9 +15,13 @@ export function getMaximumScore(scoringMethod: ScoringMethod): number {
   return SCORING_METHODS[scoringMethod].maximumScore;
 }
 
-export function getScoringFormula(scoringMethod: ScoringMethod): ScoringFormula | null {
+export function getScoringFormula(
+  scoringMethod: ScoringMethod,
+  marks: readonly Mark[],
+): ScoringFormula | null {
   // A newer server can send a method that this release does not define.
-  return SCORING_METHODS[scoringMethod]?.formula ?? null;
+  const formula = SCORING_METHODS[scoringMethod]?.formula ?? null;
+  return marks.some(mark => formula?.unscoredSubjects?.includes(mark.subjectCode)) ? null : formula;
 }
 
 /**
@@ -55,7 +59,7 @@ export function createScoreCalculator(
   scoringMethod: ScoringMethod,
   marks: readonly Mark[],
 ): ScoreCalculator {
-  const formula = getScoringFormula(scoringMethod);
+  const formula = getScoringFormula(scoringMethod, marks);
   if (!formula) {
     return () => null;
   }

@@ -59,7 +59,7 @@ function removeDuplicates(bounds: Marks[]): Marks[] {
 }
 
 function listScoreGoals(course: Course, marks: Marks): ScoreGoal[] {
-  const formula = getScoringFormula(course.scoringMethod);
+  const formula = getScoringFormula(course.scoringMethod, marks);
   const minimumScore = getMinimumScore(course, indexMarks(marks));
   if (formula === null || minimumScore === null) {
     return [{selection: new Map(), requiredPoints: 0, matchableMarks: marks}];

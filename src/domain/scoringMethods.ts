@@ -25,6 +25,8 @@ export interface ScoringFormula {
   compulsorySubjects?: readonly CompulsorySubject[];
   /** Whether the counted subjects must include the course's required subjects. */
   countsRequiredSubjects?: boolean;
+  /** The university does not publish how these count, so a learner who takes one has no score. */
+  unscoredSubjects?: readonly SubjectCode[];
   /** Default: 1. */
   divisor?: number;
 }
@@ -184,11 +186,8 @@ export const SCORING_METHODS: Record<ScoringMethod, ScoringDefinition> = {
       scale: PERCENT,
       subjectScales: {MATH: PERCENT_DOUBLED, PHYS_SCI: PERCENT_DOUBLED},
       subjectCount: 4,
-      compulsorySubjects: [
-        ENGLISH,
-        ANY_MATHEMATICS,
-        {isAccepted: matchSubjects('PHYS_SCI', 'TECH_SCI')},
-      ],
+      compulsorySubjects: [ENGLISH, ANY_MATHEMATICS, {isAccepted: matchSubjects('PHYS_SCI')}],
+      unscoredSubjects: ['TECH_MATH', 'TECH_SCI'],
       divisor: 10,
     },
   },

@@ -89,16 +89,10 @@ describe('calculateAdmissionScore', () => {
     expect(calculateAdmissionScore('spu_points', marks)).toBe(4 + 5 + 2);
   });
 
-  it('doubles only one of two science subjects', () => {
-    const marks = buildMarks({PHYS_SCI: 60, TECH_SCI: 50});
-
-    expect(calculateAdmissionScore('cput_method_2', marks)).toBe((2 * 60 + 50) / 10);
-  });
-
-  it('counts Technical Mathematics and Technical Sciences once in cput_method_2', () => {
+  it('returns null for the technical subjects in cput_method_2', () => {
     const marks = buildMarks({ENG_HL: 50, TECH_MATH: 60, TECH_SCI: 70, EGD: 80});
 
-    expect(calculateAdmissionScore('cput_method_2', marks)).toBe((50 + 60 + 70 + 80) / 10);
+    expect(calculateAdmissionScore('cput_method_2', marks)).toBeNull();
   });
 
   it('does not replace a missing compulsory subject with an elective', () => {
