@@ -23,7 +23,8 @@ test('compare with marks', async ({app, t, captureScreen}) => {
 test('compare without marks', async ({app, t, captureScreen}) => {
   await app.openApp();
   await app.openTab(t('common.tabs.Explore'));
-  await app.findByRole('checkbox', t('explore.filters.isQualified')).waitFor();
+  await app.enterText(t('explore.search.course'), 'wizardry');
+  await app.findText(t('catalogue.noResults.title')).waitFor();
   await app.pressButton(t('compare.title'));
   await captureScreen('compare-empty');
 
