@@ -119,5 +119,5 @@ export function RequirementsCard({course}: {course: Course}): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  increase: {flexWrap: 'wrap', rowGap: 0, marginTop: spacing.xs},
+  increase: {marginTop: spacing.xs},
 });
