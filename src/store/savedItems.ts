@@ -8,7 +8,11 @@ export type SaveTarget = Pick<SavedItem, 'kind' | 'refId' | 'title'>;
 
 const slice = createRowSlice('savedItem');
 
-export const {reducer: savedItemsReducer, deleteRow: deleteSavedItem} = slice;
+export const {
+  reducer: savedItemsReducer,
+  saveRow: restoreSavedItem,
+  deleteRow: deleteSavedItem,
+} = slice;
 
 /** The row's id is its `refId`, so that two phones saving one record make one row. */
 export function saveItem({kind, refId, title}: SaveTarget): UnknownAction {

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import type {SavedItem} from '../../api/types';
 import {useShowToast} from '../../context/ToastContext';
 import {useAppDispatch} from '../../store/hooks';
-import {saveItem} from '../../store/savedItems';
+import {restoreSavedItem} from '../../store/savedItems';
 
 /** Offers undo when one item leaves `items` while the screen is focused. */
 export function useUndoRemoval(items: SavedItem[]): void {
@@ -24,7 +24,7 @@ export function useUndoRemoval(items: SavedItem[]): void {
     if (removedItem && otherRemovedItems.length === 0 && navigation.isFocused()) {
       showToast(t('saved.removed', {title: removedItem.title}), {
         label: t('common.undo'),
-        onPress: () => dispatch(saveItem(removedItem)),
+        onPress: () => dispatch(restoreSavedItem(removedItem)),
       });
     }
   }, [items, navigation, dispatch, showToast, t]);
