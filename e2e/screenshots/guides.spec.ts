@@ -12,12 +12,6 @@ test('guide', async ({app, t, captureScreen}) => {
 });
 
 test('guide table', async ({app, t, captureScreen}) => {
-  // The script that seeds localStorage also runs in the table's sandboxed frame, which has none.
-  await app.page.addInitScript(() => {
-    if (window !== window.top) {
-      Object.defineProperty(window, 'localStorage', {value: {}});
-    }
-  });
   await app.openApp();
   await openSearchResult(app, t, 'NC(V), N4 to N6 or an occupational certificate?');
   await app.pressCard(t('guides.table.open'));

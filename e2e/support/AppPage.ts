@@ -39,8 +39,8 @@ export class AppPage {
       ...localStorageEntries,
     };
     await this.page.addInitScript(initialEntries => {
-      // The script also runs on a reload, which must keep what the app has stored since.
-      if (localStorage.length === 0) {
+      // The script also runs in frames, and on a reload, which must keep what the app has stored.
+      if (window === window.top && localStorage.length === 0) {
         Object.assign(localStorage, initialEntries);
       }
     }, entries);

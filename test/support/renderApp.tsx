@@ -1,6 +1,6 @@
 // Renders the real app against the API stub and fake platform services.
-import {notifyManager, timeoutManager} from '@tanstack/react-query';
-import {act, configure, renderAsync, screen} from '@testing-library/react-native';
+import {timeoutManager} from '@tanstack/react-query';
+import {configure, renderAsync, screen} from '@testing-library/react-native';
 
 import App from '../../App';
 import {startApiStub, type ApiStub} from '../../dev/api-stub';
@@ -30,7 +30,6 @@ export interface RenderOptions extends UserData {
 }
 
 configure({asyncUtilTimeout: 10_000});
-notifyManager.setNotifyFunction(notify => act(notify));
 // react-query's cache timers would otherwise keep the test process alive for five minutes.
 timeoutManager.setTimeoutProvider<number>({
   setTimeout: (callback, delay) =>
@@ -42,6 +41,11 @@ timeoutManager.setTimeoutProvider<number>({
 
 let activeApi: ApiStub | undefined;
 
+// Real sockets and timers update the app between actions, as on a phone, so React must schedule
+// those updates itself instead of expecting `act` around them.
+beforeEach(() => {
+  Object.assign(globalThis, {IS_REACT_ACT_ENVIRONMENT: false});
+});
 afterEach(() => activeApi?.close());
 
 async function launchApp({api, services}: TestContext) {
