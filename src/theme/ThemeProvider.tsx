@@ -1,11 +1,15 @@
 import {useMemo, type ReactNode} from 'react';
 import {StatusBar, useColorScheme} from 'react-native';
-import {MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme} from 'react-native-paper';
+import {
+  PaperProvider,
+  ThemeProvider as PaperThemeProvider,
+  useTheme as usePaperTheme,
+  type MD3Theme,
+} from 'react-native-paper';
 
 import {darkTheme, lightTheme, ThemeContext, type Theme} from '.';
 
-function createPaperTheme({isDark, colors, tones}: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+function createPaperTheme({isDark, colors, tones}: Theme, baseTheme: MD3Theme): MD3Theme {
   const inverseColors = (isDark ? lightTheme : darkTheme).colors;
   return {
     ...baseTheme,
@@ -27,13 +31,21 @@ function createPaperTheme({isDark, colors, tones}: Theme): MD3Theme {
   };
 }
 
+/** Importing `MD3LightTheme` or `MD3DarkTheme` as the base would bundle all of Paper. */
+function PaperColors({theme, children}: {theme: Theme; children: ReactNode}): ReactNode {
+  const baseTheme = usePaperTheme();
+  const paperTheme = useMemo(() => createPaperTheme(theme, baseTheme), [theme, baseTheme]);
+  return <PaperThemeProvider theme={paperTheme}>{children}</PaperThemeProvider>;
+}
+
 export function ThemeProvider({children}: {children: ReactNode}): ReactNode {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
-  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
   return (
     <ThemeContext value={theme}>
       <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
-      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+      <PaperProvider>
+        <PaperColors theme={theme}>{children}</PaperColors>
+      </PaperProvider>
     </ThemeContext>
   );
 }
