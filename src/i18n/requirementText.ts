@@ -26,7 +26,7 @@ function formatMinimum({minLevel, minPercent}: SubjectOption, t: TFunction): str
 /** "English" at either level, "Another language" for any other language, or the subject's name. */
 export function formatSubjectFamily(subjectCode: SubjectCode, t: TFunction): string {
   if (isEnglish(subjectCode)) {
-    return t('admission.english');
+    return t('admission.languages.ENG');
   }
   return isLanguage(subjectCode) ? t('admission.anotherLanguage') : t(`subjects.${subjectCode}`);
 }
