@@ -2,7 +2,11 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactNode} from 'react';
 
 import {useOpenPressedReminder} from '../hooks/useOpenPressedReminder';
-import {ROUTES} from './routes';
+import {AdvisorScreen} from '../screens/advisor/AdvisorScreen';
+import {ExploreScreen} from '../screens/explore/ExploreScreen';
+import {FundingScreen} from '../screens/funding/FundingScreen';
+import {HomeScreen} from '../screens/home/HomeScreen';
+import {TrackerScreen} from '../screens/tracker/TrackerScreen';
 import {TabBar} from './TabBar';
 import type {TabParamList} from './types';
 
@@ -12,11 +16,11 @@ export function TabNavigator(): ReactNode {
   useOpenPressedReminder();
   return (
     <Tab.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{headerShown: false}}>
-      {ROUTES.Home && <Tab.Screen name="Home" component={ROUTES.Home} />}
-      {ROUTES.Explore && <Tab.Screen name="Explore" component={ROUTES.Explore} />}
-      {ROUTES.Funding && <Tab.Screen name="Funding" component={ROUTES.Funding} />}
-      {ROUTES.Advisor && <Tab.Screen name="Advisor" component={ROUTES.Advisor} />}
-      {ROUTES.Tracker && <Tab.Screen name="Tracker" component={ROUTES.Tracker} />}
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Explore" component={ExploreScreen} />
+      <Tab.Screen name="Funding" component={FundingScreen} />
+      <Tab.Screen name="Advisor" component={AdvisorScreen} />
+      <Tab.Screen name="Tracker" component={TrackerScreen} />
     </Tab.Navigator>
   );
 }

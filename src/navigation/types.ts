@@ -4,7 +4,6 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type {ComponentType} from 'react';
 
 import type {
   InstitutionType,
@@ -78,13 +77,6 @@ export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenPro
   BottomTabScreenProps<TabParamList, Name>,
   RootScreenProps<'Tabs'>
 >;
-
-/** The screens that one feature adds to the navigators. */
-export type FeatureRoutes = {
-  [Name in keyof RootStackParamList]?: ComponentType<RootScreenProps<Name>>;
-} & {
-  [Name in keyof TabParamList]?: ComponentType<TabScreenProps<Name>>;
-};
 
 declare global {
   namespace ReactNavigation {

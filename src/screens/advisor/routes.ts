@@ -1,4 +1,0 @@
-import type {FeatureRoutes} from '../../navigation/types';
-import {AdvisorScreen} from './AdvisorScreen';
-
-export const advisorRoutes: FeatureRoutes = {Advisor: AdvisorScreen};

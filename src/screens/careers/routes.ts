@@ -1,4 +1,0 @@
-import type {FeatureRoutes} from '../../navigation/types';
-import {CareerDetailScreen} from './CareerDetailScreen';
-
-export const careersRoutes: FeatureRoutes = {CareerDetail: CareerDetailScreen};
