@@ -7,10 +7,12 @@ const apiPort = Number(process.env.E2E_PORT ?? 8100);
 const previewPort = apiPort + 1;
 const viteOptions = '--config dev/preview/vite.config.mts';
 
+const SMALL_VIEWPORT = {width: 320, height: 568};
 const SCREENSHOT_VARIANTS = {
   light: {},
   dark: {colorScheme: 'dark'},
-  small: {viewport: {width: 320, height: 568}},
+  small: {viewport: SMALL_VIEWPORT},
+  zulu: {viewport: SMALL_VIEWPORT, language: 'zu'},
 } as const;
 
 export default defineConfig<AppOptions>({

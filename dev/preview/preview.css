@@ -27,3 +27,14 @@ input,
 textarea {
   outline: none;
 }
+
+/* A multi-line input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
+
+/* A covered screen keeps its size on a phone. With no size, a list would render all of its rows. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -62,7 +62,8 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    padding: spacing.sm,
+    paddingHorizontal: 6,
+    paddingVertical: spacing.sm,
     borderRadius: radius.header,
     overflow: 'hidden',
   },
