@@ -1,8 +1,9 @@
-import {useMemo, useState, type ReactNode} from 'react';
-import {RefreshControl, StyleSheet} from 'react-native';
+import {useMemo, type ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 
 import {CardList, type CardListProps} from '../../components/CardList';
-import {spacing, useTheme} from '../../theme';
+import {useRefreshControl} from '../../hooks/useRefreshControl';
+import {spacing} from '../../theme';
 import type {PagedQuery} from './queries';
 import {QueryFallback} from './QueryFallback';
 
@@ -16,19 +17,12 @@ export function PagedList<Item extends {id: string | number}>({
   ListEmptyComponent,
   ...listProps
 }: PagedListProps<Item>): ReactNode {
-  const {colors} = useTheme();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useRefreshControl(query.refetch);
   const items = useMemo(() => {
     // A record created between two requests shifts the offsets, so a row can arrive twice.
     const rows = query.data?.pages.flatMap(page => page.items) ?? [];
     return [...new Map(rows.map(row => [row.id, row])).values()];
   }, [query.data]);
-
-  async function handleRefresh(): Promise<void> {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
 
   function handleEndReached(): void {
     if (query.hasNextPage && !query.isFetchingNextPage) {
@@ -55,15 +49,7 @@ export function PagedList<Item extends {id: string | number}>({
         )
       }
       ListFooterComponentStyle={items.length > 0 && styles.footer}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing && !isPaused}
-          onRefresh={handleRefresh}
-          colors={[colors.primary]}
-          tintColor={colors.primary}
-          progressBackgroundColor={colors.surface}
-        />
-      }
+      refreshControl={refreshControl}
     />
   );
 }

@@ -1,25 +1,27 @@
-import {useQueryClient} from '@tanstack/react-query';
 import {useState, type ReactElement} from 'react';
 import {RefreshControl, type RefreshControlProps} from 'react-native';
 
-import {refreshCatalogue} from '../services/catalogue/catalogueQueries';
 import {useTheme} from '../theme';
+import {useIsOnline} from './useIsOnline';
 
-/** Returns the `refreshControl` of a list, with which pulling down fetches catalogue changes. */
-export function useCatalogueRefreshControl(): ReactElement<RefreshControlProps> {
+/** Returns the `refreshControl` of a list, which spins until `onRefresh` resolves. */
+export function useRefreshControl(
+  onRefresh: () => Promise<unknown>,
+): ReactElement<RefreshControlProps> {
   const {colors} = useTheme();
-  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function handleRefresh(): Promise<void> {
     setIsRefreshing(true);
-    await refreshCatalogue(queryClient);
+    await onRefresh();
     setIsRefreshing(false);
   }
 
   return (
     <RefreshControl
-      refreshing={isRefreshing}
+      // An offline query is paused, and resolves only when the connection returns.
+      refreshing={isRefreshing && isOnline}
       onRefresh={handleRefresh}
       colors={[colors.primary]}
       tintColor={colors.primary}
