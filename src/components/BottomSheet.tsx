@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {layout, radius, spacing, useTheme} from '../theme';
 import {AppText} from './AppText';
+import {EnterTransition} from './EnterTransition';
 import {IconButton} from './IconButton';
 
 interface BottomSheetProps {
@@ -35,7 +36,7 @@ export function BottomSheet({title, onClose, children}: BottomSheetProps): React
           onPress={onClose}
           style={[layout.fill, {minHeight: insets.top + spacing.xxl}]}
         />
-        <View
+        <EnterTransition
           style={[
             styles.sheet,
             {backgroundColor: colors.surface, paddingBottom: insets.bottom + spacing.lg},
@@ -47,7 +48,7 @@ export function BottomSheet({title, onClose, children}: BottomSheetProps): React
             <IconButton icon="close" tone="neutral" label={t('common.close')} onPress={onClose} />
           </View>
           {children}
-        </View>
+        </EnterTransition>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
 
+import {useAnimatedNumber} from '../hooks/useAnimatedNumber';
 import {useTheme} from '../theme';
 import {AppText} from './AppText';
 
@@ -18,6 +19,7 @@ interface ScoreRingProps {
 export function ScoreRing({score, maximum, size = 84}: ScoreRingProps): ReactNode {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const fraction = useAnimatedNumber(score / maximum);
   const center = size / 2;
   const circle = {
     cx: center,
@@ -31,12 +33,12 @@ export function ScoreRing({score, maximum, size = 84}: ScoreRingProps): ReactNod
     <View aria-hidden style={[styles.ring, {width: size, height: size}]}>
       <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
         <Circle {...circle} stroke={colors.heroTrack} />
-        {score > 0 && (
+        {fraction > 0 && (
           <Circle
             {...circle}
             stroke={colors.accent}
             strokeLinecap="round"
-            strokeDasharray={[(circumference * score) / maximum, circumference]}
+            strokeDasharray={[circumference * fraction, circumference]}
             transform={`rotate(-90 ${center} ${center})`}
           />
         )}

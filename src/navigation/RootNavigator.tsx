@@ -42,6 +42,7 @@ import {useAppSelector} from '../store/hooks';
 import {selectProfile} from '../store/profile';
 import {selectHasEditorRoute} from '../store/session';
 import {useTheme, type Theme} from '../theme';
+import {useIsMotionReduced} from '../theme/motion';
 import {TabNavigator} from './TabNavigator';
 import type {RootStackParamList} from './types';
 import {useSessionExpiryRedirect} from './useSessionExpiryRedirect';
@@ -57,6 +58,7 @@ function createNavigationTheme({isDark, colors}: Theme): NavigationTheme {
 export function RootNavigator(): ReactNode {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const isMotionReduced = useIsMotionReduced();
   const hasProfile = useAppSelector(state => selectProfile(state) !== null);
   const hasEditorRoute = useAppSelector(selectHasEditorRoute);
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
@@ -65,7 +67,8 @@ export function RootNavigator(): ReactNode {
 
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme}>
-      <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Navigator
+        screenOptions={{headerShown: false, animation: isMotionReduced ? 'none' : 'default'}}>
         {hasProfile ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -87,7 +90,7 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen
               name="ApplicationForm"
               component={ApplicationFormScreen}
-              options={{animation: 'slide_from_bottom'}}
+              options={{animation: isMotionReduced ? 'none' : 'slide_from_bottom'}}
             />
             <Stack.Screen name="Assessment" component={AssessmentScreen} />
             <Stack.Screen name="AssessmentQuestions" component={AssessmentQuestionsScreen} />

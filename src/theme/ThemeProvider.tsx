@@ -8,6 +8,7 @@ import {
 } from 'react-native-paper';
 
 import {darkTheme, lightTheme, ThemeContext, type Theme} from '.';
+import {MotionProvider} from './motion';
 
 function createPaperTheme({isDark, colors, tones}: Theme, baseTheme: MD3Theme): MD3Theme {
   const inverseColors = (isDark ? lightTheme : darkTheme).colors;
@@ -44,7 +45,9 @@ export function ThemeProvider({children}: {children: ReactNode}): ReactNode {
     <ThemeContext value={theme}>
       <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
       <PaperProvider>
-        <PaperColors theme={theme}>{children}</PaperColors>
+        <PaperColors theme={theme}>
+          <MotionProvider>{children}</MotionProvider>
+        </PaperColors>
       </PaperProvider>
     </ThemeContext>
   );

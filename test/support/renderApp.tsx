@@ -1,6 +1,7 @@
 // Renders the real app against the API stub and fake platform services.
 import {timeoutManager} from '@tanstack/react-query';
 import {configure, renderAsync, screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 
 import App from '../../App';
 import {startApiStub, type ApiStub} from '../../dev/api-stub';
@@ -38,6 +39,9 @@ timeoutManager.setTimeoutProvider<number>({
   setInterval,
   clearInterval,
 });
+
+// Native animations never advance under Jest, which would leave entering views transparent.
+jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(true);
 
 let activeApi: ApiStub | undefined;
 

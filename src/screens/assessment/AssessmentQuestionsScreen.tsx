@@ -4,6 +4,7 @@ import {AccessibilityInfo, StyleSheet, useWindowDimensions, View} from 'react-na
 
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
+import {EnterTransition} from '../../components/EnterTransition';
 import {IconTile} from '../../components/IconTile';
 import {ScrollBody} from '../../components/ScrollBody';
 import {StepProgress} from '../../components/StepProgress';
@@ -45,7 +46,7 @@ export function AssessmentQuestionsScreen({
         />
       }>
       <ScrollBody key={itemIndex}>
-        <View style={isCompact ? [layout.row, styles.compactItem] : styles.item}>
+        <EnterTransition style={isCompact ? [layout.row, styles.compactItem] : styles.item}>
           <IconTile icon={icon} tone={tone} size={isCompact ? 48 : 88} />
           <View style={[layout.tightStack, layout.shrink]}>
             <AppText
@@ -61,7 +62,7 @@ export function AssessmentQuestionsScreen({
               {itemText}
             </AppText>
           </View>
-        </View>
+        </EnterTransition>
         <AnswerScale
           kind={kind}
           selectedAnswer={answers[itemIndex]}

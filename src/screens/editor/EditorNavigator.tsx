@@ -1,6 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactNode} from 'react';
 
+import {useIsMotionReduced} from '../../theme/motion';
 import {ChangeLogScreen} from './changes/ChangeLogScreen';
 import {RecordFormScreen} from './form/RecordFormScreen';
 import {NeedsReviewScreen} from './list/NeedsReviewScreen';
@@ -13,8 +14,9 @@ import {SpreadsheetsScreen} from './spreadsheets/SpreadsheetsScreen';
 const Stack = createNativeStackNavigator<EditorStackParamList>();
 
 export function EditorNavigator(): ReactNode {
+  const animation = useIsMotionReduced() ? 'none' : 'default';
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator screenOptions={{headerShown: false, animation}}>
       <Stack.Screen name="Records" component={RecordsScreen} />
       <Stack.Screen
         name="RecordForm"
