@@ -5,8 +5,12 @@ from dataclasses import dataclass
 from pathlib import Path
 from typing import BinaryIO
 
+from slowapi import Limiter
+from slowapi.util import get_remote_address
+
+from dev.stub_advisor_model import StubAdvisorModel
 from tsela.adapters.change_broadcaster import ChangeBroadcaster
-from tsela.adapters.protocols import TaskFunction
+from tsela.adapters.protocols import Adapters, TaskFunction
 from tsela.context import AppContext
 
 
@@ -31,10 +35,6 @@ class InProcessTaskQueue:
         task(context, **arguments)
 
 
-class InProcessCatalogueEvents(ChangeBroadcaster):
-    """Reaches only the sockets of the process that made the change."""
-
-
 class DirectoryFileStorage:
     def __init__(self, directory: Path) -> None:
         self._directory = directory
@@ -49,3 +49,14 @@ class DirectoryFileStorage:
 
     def delete_file(self, key: str) -> None:
         (self._directory / key).unlink(missing_ok=True)
+
+
+def create_local_adapters(mailer: ConsoleMailer, file_directory: Path) -> Adapters:
+    return Adapters(
+        mailer=mailer,
+        task_queue=InProcessTaskQueue(),
+        limiter=Limiter(get_remote_address),
+        catalogue_events=ChangeBroadcaster(),
+        file_storage=DirectoryFileStorage(file_directory),
+        advisor_model=StubAdvisorModel(),
+    )

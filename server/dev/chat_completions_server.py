@@ -5,11 +5,9 @@ from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from dataclasses import dataclass
 from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
-from threading import Event, Thread
+from threading import Event
 
-from dev.processes import LOOPBACK_ADDRESS
-
-POLL_INTERVAL_SECONDS = 0.02
+from dev.processes import LOOPBACK_ADDRESS, run_server_thread
 
 
 @dataclass(frozen=True)
@@ -56,10 +54,9 @@ class RequestHandler(BaseHTTPRequestHandler):
 
 @contextmanager
 def run_chat_completions_server() -> Iterator[ChatCompletionsServer]:
-    with ChatCompletionsServer() as server:
-        Thread(target=server.serve_forever, args=[POLL_INTERVAL_SECONDS]).start()
+    server = ChatCompletionsServer()
+    with run_server_thread(server):
         try:
             yield server
         finally:
             server.body_released.set()
-            server.shutdown()

@@ -3,9 +3,11 @@
 import secrets
 from collections.abc import Iterator
 from contextlib import contextmanager
+from datetime import UTC, datetime
 
 from alembic import command
 from alembic.config import Config
+from pydantic import SecretStr
 from sqlalchemy import Connection, make_url, text
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
@@ -13,8 +15,9 @@ from sqlalchemy.orm import Session
 from dev.paths import SERVER_DIRECTORY
 from dev.settings import DevelopmentSettings
 from tsela.auth.models import User
+from tsela.auth.tokens import create_token
 from tsela.catalogue.importing.seed import seed_catalogue
-from tsela.database import create_database_engine
+from tsela.database import create_database_engine, open_database_session
 
 TEST_LOGINS = [
     {"email": "learner@example.com", "is_editor": False},
@@ -55,11 +58,9 @@ def migrate_database(database_url: str) -> None:
 
 def seed_database(database_url: str) -> None:
     """Add whichever test logins and starter records are absent."""
-    engine = create_database_engine(database_url)
-    with Session(engine) as session:
+    with open_database_session(database_url) as session:
         session.execute(insert(User).on_conflict_do_nothing(), TEST_LOGINS)
         seed_catalogue(session)
-    engine.dispose()
 
 
 @contextmanager
@@ -74,3 +75,13 @@ def create_temporary_database() -> Iterator[str]:
     finally:
         with connect_to_maintenance_database(database_url) as connection:
             connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
+
+
+def create_signed_in_user(
+    session: Session, jwt_secret: SecretStr, email: str, *, is_editor: bool = False
+) -> dict[str, str]:
+    """Add an account, and return the request headers that carry its bearer token."""
+    user = User(email=email, is_editor=is_editor)
+    session.add(user)
+    session.commit()
+    return {"Authorization": f"Bearer {create_token(user.id, jwt_secret, datetime.now(UTC))}"}

@@ -3,12 +3,16 @@
 import socket
 import subprocess
 import time
-from collections.abc import Callable, Iterator, Mapping, Sequence
+from collections.abc import Callable, Iterator, Sequence
 from contextlib import contextmanager
-
-from dev.paths import SERVER_DIRECTORY
+from socketserver import BaseServer
+from threading import Thread
+from typing import Any
 
 LOOPBACK_ADDRESS = "127.0.0.1"
+POLL_INTERVAL_SECONDS = 0.02
+
+Process = subprocess.Popen[bytes]
 
 
 def find_free_port() -> int:
@@ -26,27 +30,34 @@ def wait_until(condition: Callable[[], object], timeout_seconds: float = 60) -> 
     while not condition():
         if time.monotonic() > deadline:
             raise TimeoutError(f"condition is false after timeout_seconds ({timeout_seconds})")
-        time.sleep(0.05)
+        time.sleep(POLL_INTERVAL_SECONDS)
 
 
 @contextmanager
-def run_server_process(
-    arguments: Sequence[str], port: int, environment: Mapping[str, str] | None = None
-) -> Iterator[subprocess.Popen[bytes]]:
-    """Yield the process once it listens on `port`, then terminate it."""
-    with subprocess.Popen(
-        arguments, env=environment, cwd=SERVER_DIRECTORY, stdout=subprocess.DEVNULL
-    ) as process:
+def run_process(arguments: Sequence[str], **options: Any) -> Iterator[Process]:
+    """Yield the process, then terminate it. `options` are those of `subprocess.Popen`."""
+    with subprocess.Popen(arguments, **options) as process:
         try:
-            wait_until(lambda: is_port_open(port))
             yield process
         finally:
             process.terminate()
 
 
 @contextmanager
-def run_redis_server(port: int) -> Iterator[str]:
-    """Yield the address of an empty Redis, which shares no queue or counter with another run."""
-    arguments = ["redis-server", "--bind", LOOPBACK_ADDRESS, "--port", str(port), "--save", ""]
-    with run_server_process(arguments, port):
-        yield f"redis://{LOOPBACK_ADDRESS}:{port}/0"
+def run_server_process(arguments: Sequence[str], port: int, **options: Any) -> Iterator[Process]:
+    """Yield the process once it listens on `port`, then terminate it."""
+    with run_process(arguments, stdout=subprocess.DEVNULL, **options) as process:
+        wait_until(lambda: process.poll() is not None or is_port_open(port))
+        if process.returncode is not None:
+            raise subprocess.CalledProcessError(process.returncode, arguments)
+        yield process
+
+
+@contextmanager
+def run_server_thread(server: BaseServer) -> Iterator[None]:
+    with server:
+        Thread(target=server.serve_forever, args=[POLL_INTERVAL_SECONDS]).start()
+        try:
+            yield
+        finally:
+            server.shutdown()

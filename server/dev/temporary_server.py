@@ -11,6 +11,7 @@ import uvicorn
 
 from dev.databases import create_temporary_database, seed_database
 from dev.main import create_development_app
+from dev.processes import LOOPBACK_ADDRESS
 from dev.settings import DevelopmentSettings
 
 
@@ -22,7 +23,7 @@ def run_temporary_server(port: int) -> None:
         # Tests get the stub model even when the developer has connected a real one.
         settings = DevelopmentSettings(database_url=database_url, advisor_base_url=None)
         app = create_development_app(settings)
-        uvicorn.run(app, host="127.0.0.1", port=port, log_level="warning")
+        uvicorn.run(app, host=LOOPBACK_ADDRESS, port=port, log_level="warning")
 
 
 if __name__ == "__main__":

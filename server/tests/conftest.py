@@ -1,24 +1,18 @@
 import secrets
+from dataclasses import replace
 from datetime import UTC, datetime
 
 import pytest
 from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
-from slowapi import Limiter
-from slowapi.util import get_remote_address
+from typer.testing import CliRunner
 
-from dev.adapters import (
-    ConsoleMailer,
-    DirectoryFileStorage,
-    InProcessCatalogueEvents,
-    InProcessTaskQueue,
-)
-from dev.databases import create_temporary_database
-from tsela.adapters.protocols import Adapters
+from dev.adapters import ConsoleMailer, create_local_adapters
+from dev.databases import create_signed_in_user, create_temporary_database
+from tests.factories import create_record
 from tsela.app import create_app
-from tsela.auth.models import User
-from tsela.auth.tokens import create_token
 from tsela.catalogue.models import CatalogueState
+from tsela.cli import cli
 from tsela.database import Base, create_database_engine, create_session_factory
 from tsela.settings import Settings
 
@@ -75,15 +69,8 @@ def clock():
 
 @pytest.fixture
 def adapters(tmp_path, clock):
-    return Adapters(
-        mailer=ConsoleMailer(),
-        task_queue=InProcessTaskQueue(),
-        limiter=Limiter(get_remote_address),
-        catalogue_events=InProcessCatalogueEvents(),
-        file_storage=DirectoryFileStorage(tmp_path / "files"),
-        advisor_model=None,
-        get_current_time=clock.get_current_time,
-    )
+    adapters = create_local_adapters(ConsoleMailer(), tmp_path / "files")
+    return replace(adapters, get_current_time=clock.get_current_time)
 
 
 @pytest.fixture
@@ -102,11 +89,8 @@ def guest_client(app):
 @pytest.fixture
 def create_signed_in_client(app, settings, session):
     def create_client(email, *, is_editor=False):
-        user = User(email=email, is_editor=is_editor)
-        session.add(user)
-        session.commit()
-        token = create_token(user.id, settings.jwt_secret, datetime.now(UTC))
-        return TestClient(app, headers={"Authorization": f"Bearer {token}"})
+        headers = create_signed_in_user(session, settings.jwt_secret, email, is_editor=is_editor)
+        return TestClient(app, headers=headers)
 
     return create_client
 
@@ -119,3 +103,16 @@ def learner_client(create_signed_in_client):
 @pytest.fixture
 def editor_client(create_signed_in_client):
     return create_signed_in_client("editor@example.com", is_editor=True)
+
+
+@pytest.fixture
+def run_command(database_url, tmp_path, monkeypatch):
+    # Outside `server/`, a developer's `.env` cannot supply a REDIS_URL.
+    monkeypatch.chdir(tmp_path)
+    runner = CliRunner(env={"DATABASE_URL": database_url, "REDIS_URL": None})
+    return lambda *arguments: runner.invoke(cli, arguments)
+
+
+@pytest.fixture
+def bursary(session):
+    return create_record(session, "bursary", key="karoo", closes_on="2027-09-30", value_text="Fees")

@@ -5,6 +5,7 @@ from alembic import command
 from fastapi.testclient import TestClient
 
 from dev.databases import create_alembic_config, replace_database_name
+from tests.helpers import get_error
 from tsela.app import create_app
 
 
@@ -17,7 +18,7 @@ def test_health_returns_503_without_the_database(settings, adapters):
 
     response = TestClient(create_app(settings, adapters)).get("/health")
 
-    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
+    assert get_error(response) == (503, "service_unavailable")
 
 
 def test_responses_forbid_caching(guest_client):

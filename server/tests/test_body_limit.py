@@ -2,11 +2,10 @@ import asyncio
 
 import httpx
 import pytest
-from fastapi import Request
 
-from tsela.body_limit import MAX_JSON_BODY_BYTES, MAX_UPLOAD_BODY_BYTES
+from tests.helpers import JSON_HEADERS, OPERATIONS, get_error, substitute_path_parameters
+from tsela.body_limit import MAX_JSON_BODY_BYTES
 
-JSON_HEADERS = {"Content-Type": "application/json"}
 CHUNK_BYTES = 64 * 1024
 
 
@@ -37,7 +36,7 @@ def test_body_at_the_limit_is_accepted(learner_client):
 def test_body_over_the_limit_is_refused_naming_the_limit(learner_client):
     response = send_padded_sync_request(learner_client, MAX_JSON_BODY_BYTES + 1)
 
-    assert (response.status_code, response.json()["code"]) == (413, "payload_too_large")
+    assert get_error(response) == (413, "payload_too_large")
     assert str(MAX_JSON_BODY_BYTES) in response.json()["message"]
 
 
@@ -55,25 +54,21 @@ def test_chunked_body_is_refused_at_the_first_excess_chunk(app):
     assert (response.status_code, read_bytes) == (413, MAX_JSON_BODY_BYTES + CHUNK_BYTES)
 
 
-@pytest.mark.parametrize(
-    ("path", "size_bytes", "expected_status"),
-    [
-        ("/editor/body-size", MAX_UPLOAD_BODY_BYTES, 200),
-        ("/editor/body-size", MAX_UPLOAD_BODY_BYTES + 1, 413),
-        ("/body-size", MAX_JSON_BODY_BYTES + 1, 413),
-    ],
-)
-def test_upload_limit_applies_only_to_editor_routes(
-    app, guest_client, path, size_bytes, expected_status
-):
-    @app.patch(path)
-    async def get_body_size(request: Request):
-        return len(await request.body())
+def test_only_upload_routes_accept_more_than_the_json_limit(editor_client):
+    media_types = {
+        key: operation["requestBody"]["content"]
+        for key, operation in OPERATIONS.items()
+        if "requestBody" in operation
+    }
 
-    headers = {"Content-Type": "multipart/form-data; boundary=x"}
-    response = guest_client.patch(path, content=bytes(size_bytes), headers=headers)
+    def is_refused(method, path):
+        files = {"file": ("large.bin", bytes(MAX_JSON_BODY_BYTES))}
+        response = editor_client.request(method, substitute_path_parameters(path), files=files)
+        return response.status_code == 413
 
-    assert response.status_code == expected_status
+    actual = {key for key in media_types if not is_refused(*key)}
+
+    assert actual == {key for key in media_types if "multipart/form-data" in media_types[key]}
 
 
 @pytest.mark.parametrize(

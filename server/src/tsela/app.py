@@ -14,10 +14,12 @@ from tsela.advisor import router as advisor_router
 from tsela.auth import router as auth_router
 from tsela.body_limit import BodyLimitMiddleware
 from tsela.catalogue import router as catalogue_router
+from tsela.catalogue.attachment_routes import PDF_MEDIA_TYPE
 from tsela.catalogue.response_cache import CatalogueResponseCache
 from tsela.context import create_context
 from tsela.editor import router as editor_router
-from tsela.errors import declare_errors, register_error_handlers
+from tsela.error_handlers import register_error_handlers
+from tsela.errors import declare_errors
 from tsela.settings import Settings
 from tsela.sync import router as sync_router
 
@@ -48,15 +50,15 @@ def define_api(limiter: Limiter) -> FastAPI:
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(
         GZipMiddleware,
-        exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, catalogue_router.PDF_MEDIA_TYPE),
+        exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, PDF_MEDIA_TYPE),
     )
     register_error_handlers(app)
     app.include_router(health.router)
     app.include_router(catalogue_router.router)
     app.include_router(editor_router.router)
-    # slowapi's decorators belong to one limiter, so these routers are built per application.
+    # slowapi's decorators belong to one limiter, so a router that uses them is built per app.
     app.include_router(auth_router.create_router(limiter))
-    app.include_router(sync_router.create_router(limiter))
+    app.include_router(sync_router.router)
     app.include_router(advisor_router.create_router(limiter))
     return app
 

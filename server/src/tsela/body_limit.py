@@ -3,12 +3,16 @@
 FastAPI's `max_body_size` answers in plain text without the limit; the app needs an `ErrorResponse`.
 """
 
+import re
+
 from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 MAX_JSON_BODY_BYTES = 1024 * 1024
 MAX_UPLOAD_BODY_BYTES = 20 * 1024 * 1024
+# These routes authenticate before they read the body. A JSON route reads its body first.
+UPLOAD_PATH = re.compile(r"/editor/(imports|\w+/[^/]+/attachment)")
 
 
 class BodyLimitMiddleware:
@@ -21,8 +25,7 @@ class BodyLimitMiddleware:
             return
 
         headers = Headers(scope=scope)
-        is_multipart = headers.get("content-type", "").startswith("multipart/form-data")
-        is_upload = is_multipart and scope["path"].startswith("/editor/")
+        is_upload = UPLOAD_PATH.fullmatch(scope["path"]) is not None
         limit_bytes = MAX_UPLOAD_BODY_BYTES if is_upload else MAX_JSON_BODY_BYTES
         received_bytes = 0
 

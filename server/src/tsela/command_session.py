@@ -6,7 +6,7 @@ from contextlib import contextmanager
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
-from tsela.database import create_database_engine, create_session_factory
+from tsela.database import open_database_session
 from tsela.settings import DatabaseSettings, load_settings
 
 
@@ -21,9 +21,6 @@ def exit_on_connection_error() -> Iterator[None]:
 
 @contextmanager
 def open_command_session() -> Iterator[Session]:
-    engine = create_database_engine(load_settings(DatabaseSettings).database_url)
-    try:
-        with exit_on_connection_error(), create_session_factory(engine)() as session:
-            yield session
-    finally:
-        engine.dispose()
+    database_url = load_settings(DatabaseSettings).database_url
+    with exit_on_connection_error(), open_database_session(database_url) as session:
+        yield session

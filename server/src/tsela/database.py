@@ -1,5 +1,7 @@
 """The declarative base and the engine factory."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import datetime
 from enum import StrEnum
 
@@ -7,6 +9,7 @@ from sqlalchemy import DateTime, Engine, Enum, MetaData, Text, create_engine, ma
 from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
 
 CONNECT_TIMEOUT_SECONDS = 5
+CONNECTION_POOL_SIZE = 20
 
 
 class Base(DeclarativeBase):
@@ -38,8 +41,9 @@ def create_database_engine(database_url: str) -> Engine:
     return create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         pool_pre_ping=True,
-        pool_size=10,
-        max_overflow=10,
+        pool_size=CONNECTION_POOL_SIZE,
+        # Overflow connections are closed on return, so a busy process would keep reconnecting.
+        max_overflow=0,
         # Bound parameters hold users' text, which must stay out of logged exceptions.
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
@@ -48,3 +52,14 @@ def create_database_engine(database_url: str) -> Engine:
 
 def create_session_factory(engine: Engine) -> sessionmaker[Session]:
     return sessionmaker(engine, expire_on_commit=False)
+
+
+@contextmanager
+def open_database_session(database_url: str) -> Iterator[Session]:
+    """Yield a session on an engine of its own, for code that runs outside the API and worker."""
+    engine = create_database_engine(database_url)
+    try:
+        with create_session_factory(engine)() as session:
+            yield session
+    finally:
+        engine.dispose()

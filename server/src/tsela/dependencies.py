@@ -8,6 +8,11 @@ from sqlalchemy.orm import Session
 from starlette.requests import HTTPConnection
 
 from tsela.context import AppContext
+from tsela.database import CONNECTION_POOL_SIZE
+
+# A route's session keeps its connection while the response waits for a thread to validate it.
+# If sessions could hold the whole pool, threads that wait for a connection would deadlock them.
+MAX_OPEN_SESSION_COUNT = CONNECTION_POOL_SIZE - 4
 
 
 async def get_context(connection: HTTPConnection) -> AppContext:
@@ -24,4 +29,6 @@ def open_session(context: ContextDep) -> Iterator[Session]:
         yield session
 
 
-SessionDep = Annotated[Session, Depends(open_session, scope="function")]
+SessionDep = Annotated[
+    Session, Depends(open_session, scope="function", max_concurrency=MAX_OPEN_SESSION_COUNT)
+]

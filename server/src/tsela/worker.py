@@ -10,7 +10,7 @@ from celery import Celery
 from tsela.adapters.production import create_production_adapters
 from tsela.auth import tasks as auth_tasks
 from tsela.context import create_context
-from tsela.editor import tasks as editor_tasks
+from tsela.editor.imports import tasks as import_tasks
 from tsela.settings import ProductionSettings, load_settings
 
 # At the DEBUG level this logger prints raw messages, in which only truncation hides a sign-in code.
@@ -20,5 +20,12 @@ settings = load_settings(ProductionSettings)
 context = create_context(settings, create_production_adapters(settings))
 
 celery = Celery("tsela", broker=settings.redis_url)
+celery.conf.update(
+    # By default a worker exits after 100 failed connection attempts.
+    broker_connection_max_retries=None,
+    # A task that a dead worker had reserved is redelivered after this many seconds. It must exceed
+    # the longest retry delay, and the default of one hour outlasts a sign-in code.
+    broker_transport_options={"visibility_timeout": 2 * auth_tasks.MAX_RETRY_DELAY_SECONDS},
+)
 auth_tasks.register_tasks(celery, context)
-editor_tasks.register_tasks(celery, context)
+import_tasks.register_tasks(celery, context)

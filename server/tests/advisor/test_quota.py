@@ -1,5 +1,4 @@
 from collections import Counter
-from concurrent.futures import ThreadPoolExecutor
 from dataclasses import replace
 from datetime import UTC, date, datetime, timedelta
 from unittest.mock import Mock
@@ -9,6 +8,7 @@ import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import select
 
+from tests.helpers import get_error, run_concurrently
 from tsela.advisor import router
 from tsela.advisor.models import QuotaCounter
 from tsela.app import create_app
@@ -38,8 +38,7 @@ def test_each_reply_counts_down_the_remaining_messages(learner_client):
 def test_100_concurrent_requests_admit_exactly_30(guest_client):
     installation_id = uuid4()
 
-    with ThreadPoolExecutor(100) as executor:
-        responses = executor.map(lambda _: send_message(guest_client, installation_id), range(100))
+    responses = run_concurrently([lambda: send_message(guest_client, installation_id)] * 100)
 
     assert Counter(response.status_code for response in responses) == {200: 30, 429: 70}
 
@@ -50,7 +49,7 @@ def test_31st_message_is_refused_with_the_reset_time(learner_client, clock):
 
     response = send_message(learner_client)
 
-    assert (response.status_code, response.json()["code"]) == (429, "advisor_daily_limit")
+    assert get_error(response) == (429, "advisor_daily_limit")
     assert datetime.fromisoformat(response.json()["retryAt"]) == MIDNIGHT_SAST
 
 
@@ -86,7 +85,7 @@ def test_shared_guest_limit_has_its_own_code(guest_client, settings, name):
 
     response = send_message(guest_client, uuid4())
 
-    assert (response.status_code, response.json()["code"]) == (429, "advisor_guest_limit")
+    assert get_error(response) == (429, "advisor_guest_limit")
 
 
 def test_limit_per_ip_address_does_not_affect_another_address(app, guest_client, settings):
@@ -136,7 +135,7 @@ def test_missing_model_is_503_without_a_charge(settings, adapters, session):
     with TestClient(create_app(settings, replace(adapters, advisor_model=None))) as client:
         response = send_message(client)
 
-    assert (response.status_code, response.json()["code"]) == (503, "advisor_unavailable")
+    assert get_error(response) == (503, "advisor_unavailable")
     assert session.scalars(select(QuotaCounter)).all() == []
 
 

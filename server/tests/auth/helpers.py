@@ -1,8 +1,6 @@
 """Calls the sign-in routes as the app does."""
 
 import re
-from concurrent.futures import ThreadPoolExecutor
-from threading import Barrier
 
 EMAIL = "thandi@example.com"
 
@@ -30,22 +28,3 @@ def sign_in(client, email=EMAIL):
 
 def build_wrong_code(code):
     return f"{(int(code) + 1) % 1_000_000:06d}"
-
-
-def build_headers(token):
-    return {"Authorization": f"Bearer {token}"}
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
-def run_concurrently(actions):
-    barrier = Barrier(len(actions))
-
-    def run_action(action):
-        barrier.wait()
-        return action()
-
-    with ThreadPoolExecutor(len(actions)) as executor:
-        return list(executor.map(run_action, actions))

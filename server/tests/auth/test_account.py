@@ -4,21 +4,15 @@ import jwt
 import pytest
 from pydantic import SecretStr
 from sqlalchemy import select
-from typer.testing import CliRunner
 
-from tests.auth.helpers import build_headers, get_error, receive_code, sign_in, verify_code
+from tests.auth.helpers import receive_code, sign_in, verify_code
+from tests.helpers import build_headers, get_error
 from tests.sync.helpers import build_change, build_tombstone, pull_changes, send_changes
 from tsela.auth.tokens import create_token
-from tsela.cli import cli
 from tsela.sync.models import SyncRow
 
 PROTECTED_ROUTES = [("GET", "/account"), ("DELETE", "/account"), ("PUT", "/sync")]
 SYNC_BODY = {"cursor": 0, "changes": [build_change()]}
-
-
-@pytest.fixture
-def run_command(database_url):
-    return lambda *arguments: CliRunner().invoke(cli, arguments, env={"DATABASE_URL": database_url})
 
 
 def is_editor(client):

@@ -6,16 +6,14 @@ from sqlalchemy import select
 
 from tests.auth.helpers import (
     EMAIL,
-    build_headers,
     build_wrong_code,
     extract_code,
-    get_error,
     receive_code,
     request_code,
-    run_concurrently,
     sign_in,
     verify_code,
 )
+from tests.helpers import build_headers, get_error, run_concurrently
 from tsela.auth.models import SignInCode, User
 
 

@@ -1,19 +1,11 @@
 from datetime import datetime, timedelta
 from functools import partial
-from unittest.mock import patch
 
 from fastapi.testclient import TestClient
 from sqlalchemy import select
 
-from tests.auth.helpers import (
-    build_wrong_code,
-    get_error,
-    receive_code,
-    request_code,
-    run_concurrently,
-    verify_code,
-)
-from tsela.adapters.celery_queue import build_unavailable_error
+from tests.auth.helpers import build_wrong_code, receive_code, request_code, verify_code
+from tests.helpers import get_error, run_concurrently, simulate_queue_outage
 from tsela.app import create_app
 from tsela.auth.models import SignInCode
 from tsela.auth.tasks import purge_expired_codes
@@ -33,7 +25,7 @@ def reach_daily_attempt_limit(client):
 
 
 def request_codes_during_queue_outage(client, adapters, request_count):
-    with patch.object(adapters.task_queue, "enqueue_task", side_effect=build_unavailable_error()):
+    with simulate_queue_outage(adapters):
         for _ in range(request_count):
             assert request_code(client).status_code == 503
 

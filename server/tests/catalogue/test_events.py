@@ -1,13 +1,7 @@
 import pytest
 
 from tests.editor.helpers import apply_job, post_action, put_fields, upload_table
-from tests.factories import create_record
 from tsela.catalogue.service import get_catalogue_version
-
-
-@pytest.fixture
-def bursary(session):
-    return create_record(session, "bursary", key="karoo")
 
 
 @pytest.fixture

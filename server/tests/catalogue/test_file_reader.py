@@ -1,11 +1,13 @@
 import io
+import re
 from datetime import date
 from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
 from openpyxl import Workbook
 
-from tsela.catalogue.importing.table import FileTooLargeError, InvalidFileError, read_table
+from tsela.catalogue.importing.file_reader import read_table
+from tsela.catalogue.importing.table import FileTooLargeError, InvalidFileError
 
 CLEAN_CSV = 'key,source_note,fields\nkaroo,"Café, page 3",law; sport\n'
 HEADER = ["key", "source_note", "fields"]
@@ -84,6 +86,34 @@ def test_reads_the_value_of_a_formatted_cell(value, number_format, expected):
     assert read_cells(save_workbook(workbook))[0]["value"] == expected
 
 
+def save_with_formula_cell(cell_xml):
+    """Replace cell B2 in the saved file, because openpyxl cannot write a formula's result."""
+    content = save_workbook(build_workbook(["key", "value"], ["karoo", "=1"]))
+    output = io.BytesIO()
+    with ZipFile(io.BytesIO(content)) as source, ZipFile(output, "w") as target:
+        for name in source.namelist():
+            target.writestr(name, re.sub(rb'<c r="B2".*?</c>', cell_xml, source.read(name)))
+    return output.getvalue()
+
+
+@pytest.mark.parametrize(
+    ("cell_xml", "expected"),
+    [
+        (b'<c r="B2"><f>1+1</f><v>2</v></c>', "2"),
+        (b'<c r="B2" t="str"><f>""</f><v></v></c>', ""),
+    ],
+    ids=["number", "empty text"],
+)
+def test_reads_the_saved_result_of_a_formula(cell_xml, expected):
+    assert read_cells(save_with_formula_cell(cell_xml))[0]["value"] == expected
+
+
+@pytest.mark.parametrize("row", [["karoo", "=A2"], [None, "=A1"]])
+def test_refuses_a_formula_without_a_saved_result(row):
+    with pytest.raises(InvalidFileError, match="formula in cell B2 has no saved result"):
+        read_cells(save_workbook(build_workbook(HEADER, row)))
+
+
 def test_reads_a_workbook_with_a_merged_title():
     workbook = build_workbook(["Bursaries"], HEADER, ROW)
     workbook.active.merge_cells("A1:C1")
@@ -101,7 +131,7 @@ def test_refuses_merged_data_cells():
 
 def test_skips_a_sheet_without_records():
     workbook = build_workbook(HEADER, ROW)
-    workbook.create_sheet("Notes", 0).append(["Checked in January"])
+    workbook.create_sheet("Notes", 0).append(["Checked in January", "=TODAY()"])
 
     assert read_cells(save_workbook(workbook)) == EXPECTED_CELLS
 

@@ -1,8 +1,11 @@
+from unittest.mock import patch
+
 import pytest
 
 from tests.factories import create_record, update_record
+from tsela.catalogue import response_cache
 from tsela.catalogue.record_types import RECORD_TYPES
-from tsela.catalogue.service import rotate_dataset_id
+from tsela.catalogue.service import read_catalogue, rotate_dataset_id
 
 
 def fetch_catalogue(client, **parameters):
@@ -58,6 +61,14 @@ def test_delta_holds_only_records_changed_after_the_cursor(guest_client, session
     assert get_ids(delta["bursaries"]) == [str(added_bursary.id)]
 
 
+def test_cursors_that_select_the_same_records_share_one_build(guest_client, bursary):
+    with patch.object(response_cache, "read_catalogue", wraps=read_catalogue) as spy:
+        for year in (2990, 2991):
+            fetch_catalogue(guest_client, since=f"{year}-01-01T00:00:00Z")
+
+    assert [call.args[1] for call in spy.call_args_list] == [bursary.updated_at]
+
+
 def test_delta_retires_the_courses_of_a_retired_institution(guest_client, session):
     institution = create_record(session, "institution")
     course = create_record(session, "course", institution_id=institution.id)
@@ -77,6 +88,29 @@ def test_delta_restores_the_courses_of_a_republished_institution(guest_client, s
     update_record(session, "institution", institution, status="published")
 
     assert get_ids(fetch_catalogue(guest_client, since=cursor)["courses"]) == [str(course.id)]
+
+
+def test_full_response_after_edits_equals_a_fresh_read(guest_client, session, session_factory):
+    records = {kind: create_record(session, kind) for kind in RECORD_TYPES}
+    update_record(session, "career", records["career"], status="retired")
+    fetch_catalogue(guest_client)
+    update_record(session, "career", records["career"], status="published")
+    update_record(session, "bursary", records["bursary"], status="retired")
+    update_record(session, "course", records["course"], min_aps=30)
+
+    with session_factory() as fresh_session:
+        expected = read_catalogue(fresh_session, since=None).model_dump(mode="json")
+
+    assert fetch_catalogue(guest_client) == expected
+
+
+def test_rotation_drops_a_record_that_a_restore_removed(guest_client, session, bursary):
+    fetch_catalogue(guest_client)
+    session.delete(bursary)
+
+    rotate_dataset_id(session)
+
+    assert fetch_catalogue(guest_client)["bursaries"] == []
 
 
 def test_sends_a_rotated_dataset_id_at_once(guest_client, session):

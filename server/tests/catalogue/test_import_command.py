@@ -1,24 +1,18 @@
 import pytest
 from sqlalchemy import select
-from typer.testing import CliRunner
 
 from tsela.catalogue.models import Bursary
-from tsela.cli import cli
 
 BURSARIES_CSV = "key,title,funder,fields,source_note\nkaroo,Karoo Bursary,Trust,any,Test data\n"
 
 
 @pytest.fixture
-def run_import(database_url, tmp_path, monkeypatch):
-    # Outside `server/`, a developer's `.env` cannot supply a REDIS_URL.
-    monkeypatch.chdir(tmp_path)
-    runner = CliRunner(env={"DATABASE_URL": database_url, "REDIS_URL": None})
-
-    def run_command(file_name, *options, content=BURSARIES_CSV):
+def run_import(run_command, tmp_path):
+    def import_file(file_name, *options, content=BURSARIES_CSV):
         (tmp_path / file_name).write_text(content)
-        return runner.invoke(cli, ["import-catalogue", file_name, *options])
+        return run_command("import-catalogue", str(tmp_path / file_name), *options)
 
-    return run_command
+    return import_file
 
 
 @pytest.mark.parametrize(

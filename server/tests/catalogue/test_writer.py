@@ -8,7 +8,7 @@ from tests.factories import build_fields, create_record, update_record
 from tsela.catalogue.enums import RecordStatus
 from tsela.catalogue.models import ChangeLogEntry
 from tsela.catalogue.record_types import RECORD_TYPES
-from tsela.catalogue.service import get_catalogue_version
+from tsela.catalogue.service import get_catalogue_version, read_catalogue
 from tsela.catalogue.writer import RecordWrite, lock_catalogue, write_records
 from tsela.errors import ApiError
 
@@ -69,7 +69,7 @@ def apply_delta(records, delta):
     return delta["nextCursor"]
 
 
-def test_deltas_read_during_concurrent_writes_equal_a_full_fetch(guest_client, session_factory):
+def test_deltas_read_during_concurrent_writes_equal_a_full_read(guest_client, session_factory):
     def write_institutions():
         with session_factory() as session:
             for index in range(8):
@@ -90,6 +90,7 @@ def test_deltas_read_during_concurrent_writes_equal_a_full_fetch(guest_client, s
             delta = guest_client.get("/catalogue", params={"since": cursor}).json()
             cursor = apply_delta(actual, delta)
 
-    apply_delta(expected, guest_client.get("/catalogue").json())
+    with session_factory() as session:
+        apply_delta(expected, read_catalogue(session, since=None).model_dump(mode="json"))
     assert [writer.exception() for writer in writers] == [None] * 4
     assert actual == expected

@@ -3,6 +3,10 @@
 from tests.factories import build_fields, create_record
 from tsela.catalogue.record_types import RECORD_TYPES
 
+PDF_CONTENT = b"%PDF-1.7\n" + b"prospectus " * 100
+DATES_CSV = "key,closes_on\nkaroo,31/10/2027\n"
+BURSARIES_HEADER = "key,title,funder,fields,source_note\n"
+
 
 def get_collection_path(kind):
     return f"/editor/{RECORD_TYPES[kind].plural_name}"
@@ -45,3 +49,22 @@ def apply_job(client, job):
 
 def get_job(client, job):
     return client.get(f"/editor/imports/{job['id']}").json()
+
+
+def build_bursaries_csv(row_count):
+    return BURSARIES_HEADER + "".join(
+        f"b{index},Fund,Trust,any,Test\n" for index in range(row_count)
+    )
+
+
+def count_bursaries(client, **parameters):
+    return client.get("/editor/bursaries", params=parameters).json()["total"]
+
+
+def upload_attachment(client, kind, record, content=PDF_CONTENT, file_name="form.pdf"):
+    path = f"{get_record_path(kind, record)}/attachment"
+    return client.put(path, params=get_version(record), files={"file": (file_name, content)})
+
+
+def download_attachment(client, upload_response):
+    return client.get(f"/catalogue/attachments/{upload_response.json()['attachment']['id']}")

@@ -1,27 +1,19 @@
 import pytest
 
-from tests.editor.helpers import get_record_path, get_version, put_fields
+from tests.editor.helpers import (
+    PDF_CONTENT,
+    download_attachment,
+    get_record_path,
+    get_version,
+    put_fields,
+    upload_attachment,
+)
 from tests.factories import create_record
-
-PDF_CONTENT = b"%PDF-1.7\n" + b"prospectus " * 100
-
-
-def upload_attachment(client, kind, record, content=PDF_CONTENT, file_name="form.pdf"):
-    path = f"{get_record_path(kind, record)}/attachment"
-    return client.put(path, params=get_version(record), files={"file": (file_name, content)})
-
-
-def download_attachment(client, upload_response):
-    return client.get(f"/catalogue/attachments/{upload_response.json()['attachment']['id']}")
+from tests.helpers import get_error
 
 
 def count_stored_files(tmp_path):
     return len(list(tmp_path.rglob("*.pdf")))
-
-
-@pytest.fixture
-def bursary(session):
-    return create_record(session, "bursary")
 
 
 @pytest.mark.parametrize("kind", ["institution", "bursary"])
@@ -75,7 +67,7 @@ def test_sanitises_the_file_name_header(editor_client, bursary):
 def test_refuses_content_that_is_not_pdf(editor_client, bursary, content):
     response = upload_attachment(editor_client, "bursary", bursary, content)
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_file")
+    assert get_error(response) == (422, "invalid_file")
 
 
 def test_refuses_a_file_above_20_mb(editor_client, bursary):

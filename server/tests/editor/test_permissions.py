@@ -1,22 +1,12 @@
-import json
-import re
-from uuid import uuid4
-
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import update
 
-from dev.paths import SERVER_DIRECTORY
 from tests.editor.helpers import post_draft, upload_table
+from tests.helpers import OPERATIONS, get_error, substitute_path_parameters
 from tsela.auth.models import User
 
-OPENAPI_PATHS = json.loads((SERVER_DIRECTORY / "openapi.json").read_text())["paths"]
-EDITOR_OPERATIONS = [
-    (method, path)
-    for path, operations in OPENAPI_PATHS.items()
-    for method in operations
-    if path.startswith("/editor/")
-]
+EDITOR_OPERATIONS = [(method, path) for method, path in OPERATIONS if path.startswith("/editor/")]
 CATALOGUE_WRITES = [
     (method, path)
     for method in ("POST", "PUT", "PATCH", "DELETE")
@@ -31,10 +21,6 @@ def revoked_editor_client(editor_client, session):
     return editor_client
 
 
-def fill_path(path):
-    return re.sub(r"\{\w+\}", str(uuid4()), path.replace("{kind}", "course"))
-
-
 @pytest.mark.parametrize(
     "operations", [EDITOR_OPERATIONS, CATALOGUE_WRITES], ids=["editor", "catalogue"]
 )
@@ -46,7 +32,7 @@ def test_refuses_a_non_editor_on_every_route(request, operations, client_name, e
     client = request.getfixturevalue(client_name)
 
     actual = {
-        (method, path): client.request(method, fill_path(path)).status_code
+        (method, path): client.request(method, substitute_path_parameters(path)).status_code
         for method, path in operations
     }
 
@@ -76,5 +62,5 @@ def test_refuses_a_guests_upload_before_reading_its_body(app):
 def test_acceptance_12_learner_cannot_write_a_career(learner_client, editor_client, session):
     response = post_draft(learner_client, session, "career")
 
-    assert (response.status_code, response.json()["code"]) == (403, "forbidden")
+    assert get_error(response) == (403, "forbidden")
     assert editor_client.get("/editor/careers").json()["total"] == 0

@@ -1,10 +1,11 @@
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 from uuid import uuid4
 
 import pytest
 
 from tests.editor.helpers import get_record_path, get_version, post_action, post_draft, put_fields
 from tests.factories import create_record
+from tests.helpers import get_error, run_concurrently
 from tsela.catalogue.enums import RecordKind
 
 
@@ -16,11 +17,10 @@ def test_creates_a_draft(editor_client, session, kind):
 
 
 def test_derives_a_unique_key_from_the_title(editor_client, session):
-    def create_draft(_):
+    def create_draft():
         return post_draft(editor_client, session, "career", title="Café Chef").json()["key"]
 
-    with ThreadPoolExecutor() as executor:
-        keys = sorted(executor.map(create_draft, range(3)))
+    keys = sorted(run_concurrently([create_draft] * 3))
 
     assert keys == ["cafe-chef", "cafe-chef-2", "cafe-chef-3"]
 
@@ -80,7 +80,7 @@ def test_refuses_to_retire_a_draft(editor_client, session):
 
     response = post_action(editor_client, "career", career, "retire")
 
-    assert (response.status_code, response.json()["code"]) == (409, "invalid_status_change")
+    assert get_error(response) == (409, "invalid_status_change")
 
 
 def test_refuses_a_stale_status_change(editor_client, session):
@@ -89,7 +89,7 @@ def test_refuses_a_stale_status_change(editor_client, session):
 
     response = post_action(editor_client, "career", career, "publish")
 
-    assert (response.status_code, response.json()["code"]) == (409, "stale_record")
+    assert get_error(response) == (409, "stale_record")
 
 
 def test_accepts_one_of_several_updates_from_the_same_version(editor_client, session):
@@ -98,8 +98,7 @@ def test_accepts_one_of_several_updates_from_the_same_version(editor_client, ses
     def update_title(title):
         return put_fields(editor_client, "career", career, title=title, **get_version(career))
 
-    with ThreadPoolExecutor() as executor:
-        responses = list(executor.map(update_title, "ABCD"))
+    responses = run_concurrently([partial(update_title, title) for title in "ABCD"])
 
     assert sorted(response.status_code for response in responses) == [200, 409, 409, 409]
 

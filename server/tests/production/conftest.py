@@ -1,23 +1,29 @@
-import dataclasses
+from dataclasses import replace
 
 import pytest
-from fastapi.testclient import TestClient
 
+from dev.deployment import create_local_deployment
 from tsela.adapters.celery_queue import CeleryTaskQueue
 from tsela.adapters.redis_events import RedisCatalogueEvents
 from tsela.adapters.redis_limiter import create_redis_limiter
-from tsela.app import create_app
 
 
 @pytest.fixture
-def create_redis_backed_client(settings, adapters, session_factory):
-    def create_client(redis_url):
-        redis_adapters = dataclasses.replace(
-            adapters,
-            task_queue=CeleryTaskQueue(redis_url),
-            limiter=create_redis_limiter(redis_url),
-            catalogue_events=RedisCatalogueEvents(redis_url),
-        )
-        return TestClient(create_app(settings, redis_adapters))
+def deployment(settings):
+    with create_local_deployment(settings.database_url, settings.jwt_secret) as deployment:
+        yield deployment
 
-    return create_client
+
+@pytest.fixture
+def redis_url(deployment):
+    return deployment.redis.url
+
+
+@pytest.fixture
+def adapters(adapters, redis_url):
+    return replace(
+        adapters,
+        task_queue=CeleryTaskQueue(redis_url),
+        limiter=create_redis_limiter(redis_url),
+        catalogue_events=RedisCatalogueEvents(redis_url),
+    )

@@ -4,7 +4,7 @@ from functools import partial
 from sqlalchemy import delete, select, text
 
 from dev.processes import wait_until
-from tests.auth.helpers import run_concurrently
+from tests.helpers import run_concurrently
 from tests.sync.helpers import build_change, build_tombstone, pull_changes, send_changes
 from tsela.auth.models import User
 from tsela.sync.models import SyncRow

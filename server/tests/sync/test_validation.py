@@ -1,37 +1,15 @@
-import json
-from uuid import UUID
-
 import pytest
 
-from tests.sync.helpers import build_change, pull_changes, send_changes
+from tests.helpers import send_json
+from tests.sync.helpers import (
+    CHECKLIST_ITEM,
+    DATA_BY_KIND,
+    RECORD_ID,
+    build_change,
+    pull_changes,
+    send_changes,
+)
 
-TIMESTAMP = "2027-01-08T09:30:00.000Z"
-RECORD_ID = str(UUID(int=99))
-CHECKLIST_ITEM = {"id": RECORD_ID, "text": "Write the NBT", "done": False, "dueOn": "2027-06-05"}
-DATA_BY_KIND = {
-    "profile": {"role": "parent", "grade": None, "childName": "Zoë 🌍", "language": "af"},
-    "apsResult": {
-        "subjects": [{"subjectCode": "MATH_LIT", "percent": 72, "level": 6}],
-        "total": 6,
-        "createdAt": TIMESTAMP,
-    },
-    "assessmentRun": {"answers": [1, 5], "interestScores": {"R": 6}, "completedAt": None},
-    "reflection": build_change(text="  '; DROP TABLE users; -- <b>\\u0000\n")["data"],
-    "savedItem": {"kind": "course", "refId": RECORD_ID, "title": "BSc", "savedAt": TIMESTAMP},
-    "application": {
-        "kind": "course",
-        "refId": RECORD_ID,
-        "title": "BSc",
-        "deadline": "2027-09-30",
-        "isDeadlineExpected": False,
-        "catalogueClosesOn": None,
-        "status": "inProgress",
-        "checklist": [CHECKLIST_ITEM] * 50,
-        "remind7d": True,
-        "remind1d": False,
-        "notes": "é" * 5_000,
-    },
-}
 INVALID_VALUES = {
     "long text": {"text": "a" * 5_001},
     "NUL": {"text": "a\0"},
@@ -50,9 +28,7 @@ INVALID_VALUES = {
 
 
 def send_body(client, body):
-    """`json.dumps` escapes a lone surrogate, as `JSON.stringify` does."""
-    headers = {"Content-Type": "application/json"}
-    return client.put("/sync", content=json.dumps(body), headers=headers)
+    return send_json(client, "PUT", "/sync", body)
 
 
 @pytest.mark.parametrize("kind", DATA_BY_KIND)

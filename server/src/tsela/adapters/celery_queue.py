@@ -8,7 +8,7 @@ from kombu.exceptions import OperationalError
 from tsela.adapters.protocols import TaskFunction
 from tsela.adapters.redis_options import REDIS_TIMEOUT_OPTIONS
 from tsela.context import AppContext
-from tsela.errors import ApiError, ErrorCode
+from tsela.errors import build_unavailable_error
 
 # Workers log a task's `kwargsrepr`, and its arguments can hold a sign-in code.
 REDACTED_ARGUMENTS = "<redacted>"
@@ -31,13 +31,9 @@ class CeleryTaskQueue:
 
     def enqueue_task(self, task: TaskFunction, context: AppContext, **arguments: str) -> None:
         if time.monotonic() < self._next_attempt_time:
-            raise build_unavailable_error()
+            raise build_unavailable_error("task queue")
         try:
             self._celery.send_task(task.__name__, kwargs=arguments, kwargsrepr=REDACTED_ARGUMENTS)
         except OperationalError as error:
             self._next_attempt_time = time.monotonic() + CIRCUIT_BREAKER_SECONDS
-            raise build_unavailable_error() from error
-
-
-def build_unavailable_error() -> ApiError:
-    return ApiError(503, ErrorCode.SERVICE_UNAVAILABLE, "The task queue is unavailable")
+            raise build_unavailable_error("task queue") from error

@@ -9,7 +9,7 @@ import boto3
 from botocore.config import Config
 from botocore.exceptions import BotoCoreError, ClientError
 
-from tsela.errors import ApiError, ErrorCode
+from tsela.errors import ApiError, build_unavailable_error
 from tsela.settings import ProductionSettings
 
 CHUNK_BYTES = 64 * 1024
@@ -57,4 +57,4 @@ def convert_storage_errors(key: str) -> Iterator[None]:
         yield
     except (BotoCoreError, ClientError) as error:
         logger.warning("The storage request for key %s failed: %s", key, error)
-        raise ApiError(503, ErrorCode.SERVICE_UNAVAILABLE, "File storage is unavailable") from error
+        raise build_unavailable_error("file storage") from error

@@ -13,7 +13,7 @@ from sqlalchemy.orm import Session
 
 from tsela.advisor import vocabulary
 from tsela.advisor.models import SEARCH_WEIGHTS
-from tsela.advisor.vocabulary import normalise_text
+from tsela.advisor.vocabulary import normalize_text
 from tsela.catalogue.enums import Province
 from tsela.catalogue.models import Institution
 from tsela.catalogue.record_types import RECORD_TYPES
@@ -60,17 +60,17 @@ class Lexicon:
 @cached(LRUCache(maxsize=1), key=get_catalogue_version, condition=Condition())
 def load_lexicon(session: Session) -> Lexicon:
     institution_ids: dict[str, set[UUID]] = {}
-    locations = {normalise_text(province): Location(province, province) for province in Province}
+    locations = {normalize_text(province): Location(province, province) for province in Province}
     for institution in session.scalars(
         select(Institution).where(build_published_filter(Institution)).order_by(Institution.key)
     ):
-        for name in map(normalise_text, filter(None, [institution.title, institution.short_name])):
+        for name in map(normalize_text, filter(None, [institution.title, institution.short_name])):
             if name not in vocabulary.AMBIGUOUS_SHORT_NAMES:
                 institution_ids.setdefault(name, set()).add(institution.id)
         if city := institution.city:
-            locations[normalise_text(city)] = Location(city, institution.province)
+            locations[normalize_text(city)] = Location(city, institution.province)
         if institution.country != HOME_COUNTRY:
-            locations[normalise_text(institution.country)] = Location(institution.country, None)
+            locations[normalize_text(institution.country)] = Location(institution.country, None)
 
     phrases = vocabulary.KNOWN_PHRASES.union(institution_ids, locations)
     title_words = extract_words([*phrases, *load_texts(session, weights="A")])

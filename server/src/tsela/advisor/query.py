@@ -47,8 +47,11 @@ class SearchQuery:
         is_location_abroad = any(location.province is None for location in self.locations)
         return is_location_abroad or InstitutionType.ABROAD in self.institution_types
 
+    def is_full(self) -> bool:
+        return len(self.terms) >= MAX_TERM_COUNT
+
     def add_term(self, phrase: str, term: SearchTerm) -> None:
-        if len(self.terms) < MAX_TERM_COUNT:
+        if not self.is_full():
             self.terms.setdefault(phrase, term)
 
     def add_context_terms(self, context: "SearchQuery", weight: float) -> None:
@@ -87,15 +90,15 @@ def build_query(
 
 def parse_text(text: str, lexicon: Lexicon) -> SearchQuery:
     query = SearchQuery()
-    words = vocabulary.normalise_question(text)
+    words = vocabulary.normalize_question(text)
     phrases = list(drop_negated_phrases(vocabulary.split_phrases(words, lexicon.phrases)))
     # The most frequent phrases come first, because a long text exceeds MAX_TERM_COUNT.
     for phrase, _count in Counter(phrases).most_common():
-        if phrase not in lexicon.phrases and len(query.terms) < MAX_TERM_COUNT:
+        if phrase not in lexicon.phrases and not query.is_full():
             phrase = lexicon.correct_spelling(phrase)
             phrase = vocabulary.SPELLINGS.get(phrase, phrase)
         add_preferences(query, phrase, lexicon)
-        if not vocabulary.is_stop_word(phrase):
+        if not query.is_full() and not vocabulary.is_stop_word(phrase):
             query.add_term(phrase, classify_term(phrase, lexicon))
     # Adjacent topic words, such as "red seal", often mean more than each does alone.
     topics = {phrase for phrase, term in query.terms.items() if term.is_topic}

@@ -1,6 +1,5 @@
 """The daily message quota, as atomic counters per SAST date."""
 
-import hmac
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
 from uuid import UUID
@@ -11,6 +10,7 @@ from sqlalchemy.orm import Session
 
 from tsela.advisor.models import QuotaCounter
 from tsela.context import AppContext
+from tsela.digests import compute_digest
 from tsela.errors import ApiError, ErrorCode
 from tsela.settings import Settings
 from tsela.time_zone import SAST
@@ -41,8 +41,7 @@ class Charge:
 
 
 def hash_key(key: str, settings: Settings) -> str:
-    secret = settings.jwt_secret.get_secret_value()
-    return hmac.new(secret.encode(), f"advisor:{key}".encode(), "sha256").hexdigest()
+    return compute_digest(settings.jwt_secret, "advisor", key).hex()
 
 
 def list_quotas(caller: Caller, settings: Settings) -> list[Quota]:

@@ -95,10 +95,8 @@ def search_bursaries(
 def infer_study_fields(session: Session, text_matches: Sequence[Candidate]) -> list[str]:
     """Return the commonest field of the five best courses and careers, if there are any."""
     kinds = (RecordKind.COURSE, RecordKind.CAREER)
-    matches = sorted(text_matches, key=lambda match: -match.score)
-    record_ids = [match.id for match in matches if match.kind in kinds and match.score > MIN_SCORE][
-        :5
-    ]
+    matches = [match for match in text_matches if match.kind in kinds and match.score > MIN_SCORE]
+    record_ids = [match.id for match in sorted(matches, key=lambda match: -match.score)[:5]]
     statement = select(Course.field).where(Course.id.in_(record_ids))
     fields = session.scalars(
         statement.union_all(select(Career.field).where(Career.id.in_(record_ids)))

@@ -52,17 +52,17 @@ AMBIGUOUS_ABBREVIATIONS = {
 AMBIGUOUS_SHORT_NAMES = ("up", "cut")
 
 
-def normalise_text(text: str) -> str:
+def normalize_text(text: str) -> str:
     """Return lower-case ASCII words separated by single spaces."""
     return slugify(re.sub("['\u2019]", "", text), separator=" ")
 
 
-def normalise_question(text: str) -> list[str]:
+def normalize_question(text: str) -> list[str]:
     if text.isupper():
         text = text.lower()
     for pattern, expansion in AMBIGUOUS_ABBREVIATIONS.items():
         text = re.sub(pattern, expansion, text)
-    phrases = split_phrases(normalise_text(text).split(), SPELLINGS)
+    phrases = split_phrases(normalize_text(text).split(), SPELLINGS)
     return " ".join(SPELLINGS.get(phrase, phrase) for phrase in phrases).split()
 
 

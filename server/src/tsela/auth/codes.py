@@ -12,6 +12,7 @@ from sqlalchemy import BigInteger, cast, delete, func, select
 from sqlalchemy.orm import Session
 
 from tsela.auth.models import SignInCode
+from tsela.digests import compute_digest
 from tsela.errors import ApiError, ErrorCode
 
 CODE_LIFETIME = timedelta(minutes=10)
@@ -24,13 +25,15 @@ RETENTION_PERIOD = timedelta(days=1) + CODE_LIFETIME
 
 def store_code(session: Session, email: str, code: str, secret: SecretStr, now: datetime) -> int:
     """Make `code` the only valid code of `email` and return its id, or raise a 429 `ApiError`."""
-    email_digest = compute_digest(secret, email)
+    email_digest = compute_digest(secret, "sign-in", email)
     lock_address(session, email_digest)
     recent_codes = list_recent_codes(session, email_digest, now)
     check_daily_attempt_limit(recent_codes)
     check_hourly_code_limit(recent_codes, now)
     stored_code = SignInCode(
-        email_digest=email_digest, code_digest=compute_digest(secret, email, code), created_at=now
+        email_digest=email_digest,
+        code_digest=compute_digest(secret, "sign-in", email, code),
+        created_at=now,
     )
     session.add(stored_code)
     session.commit()
@@ -39,7 +42,7 @@ def store_code(session: Session, email: str, code: str, secret: SecretStr, now: 
 
 def consume_code(session: Session, email: str, code: str, secret: SecretStr, now: datetime) -> None:
     """Mark `code` as used without committing, or commit the wrong attempt and raise `ApiError`."""
-    email_digest = compute_digest(secret, email)
+    email_digest = compute_digest(secret, "sign-in", email)
     lock_address(session, email_digest)
     recent_codes = list_recent_codes(session, email_digest, now)
     check_daily_attempt_limit(recent_codes)
@@ -48,7 +51,8 @@ def consume_code(session: Session, email: str, code: str, secret: SecretStr, now
     latest_code = recent_codes[0]
     check_code_attempt_limit(latest_code)
 
-    if not hmac.compare_digest(latest_code.code_digest, compute_digest(secret, email, code)):
+    code_digest = compute_digest(secret, "sign-in", email, code)
+    if not hmac.compare_digest(latest_code.code_digest, code_digest):
         latest_code.wrong_attempt_count += 1
         session.commit()
         # The attempt that reaches a limit reports it, so that the user does not retype in vain.
@@ -61,7 +65,7 @@ def consume_code(session: Session, email: str, code: str, secret: SecretStr, now
 def find_valid_code_id(
     session: Session, email: str, secret: SecretStr, now: datetime
 ) -> int | None:
-    recent_codes = list_recent_codes(session, compute_digest(secret, email), now)
+    recent_codes = list_recent_codes(session, compute_digest(secret, "sign-in", email), now)
     return recent_codes[0].id if recent_codes and not is_expired(recent_codes[0], now) else None
 
 
@@ -74,12 +78,6 @@ def discard_unsent_code(session: Session, code_id: int) -> None:
 def delete_codes_past_retention(session: Session, now: datetime) -> None:
     session.execute(delete(SignInCode).where(SignInCode.created_at <= now - RETENTION_PERIOD))
     session.commit()
-
-
-def compute_digest(secret: SecretStr, *parts: str) -> bytes:
-    # The prefix separates these digests from token signatures, which use the same `secret`.
-    message = "\n".join(["sign-in", *parts])
-    return hmac.digest(secret.get_secret_value().encode(), message.encode(), "sha256")
 
 
 def lock_address(session: Session, email_digest: bytes) -> None:

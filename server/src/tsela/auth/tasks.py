@@ -12,7 +12,7 @@ from tsela.auth.mail_templates import SIGN_IN_TEMPLATES
 from tsela.context import AppContext
 from tsela.sync.row_data import Language
 
-MAX_RETRY_DELAY_SECONDS = 60
+MAX_RETRY_DELAY_SECONDS = 30
 PURGE_INTERVAL_SECONDS = 60 * 60
 
 
@@ -44,6 +44,9 @@ def register_tasks(celery: Celery, context: AppContext) -> None:
     @celery.task(
         name=send_code_mail.__name__,
         shared=False,
+        # If the worker dies during the task, a repeated mail is better than none.
+        acks_late=True,
+        reject_on_worker_lost=True,
         autoretry_for=(MailDeliveryError, OperationalError),
         max_retries=None,
         retry_backoff=True,

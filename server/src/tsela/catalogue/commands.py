@@ -13,9 +13,10 @@ from tsela.adapters.redis_events import RedisCatalogueEvents
 from tsela.catalogue import service
 from tsela.catalogue.enums import RecordKind
 from tsela.catalogue.importing import seed
+from tsela.catalogue.importing.file_reader import read_table
 from tsela.catalogue.importing.importer import ImportPlan, apply_import, plan_import
 from tsela.catalogue.importing.rows import InvalidRowsError
-from tsela.catalogue.importing.table import InvalidFileError, read_table
+from tsela.catalogue.importing.table import InvalidFileError
 from tsela.catalogue.record_types import RECORD_TYPES
 from tsela.catalogue.writer import diff_record, load_records_by_key, lock_catalogue
 from tsela.command_session import open_command_session

@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, and_, not_, select
+from sqlalchemy import ColumnElement, and_, not_, select, union
 from sqlalchemy.orm import Session
 
 from tsela.catalogue.enums import RecordStatus
@@ -31,6 +31,12 @@ class CatalogueVersion(NamedTuple):
 def get_catalogue_version(session: Session) -> CatalogueVersion:
     row = session.execute(select(CatalogueState.dataset_id, CatalogueState.changed_at)).one()
     return CatalogueVersion(*row)
+
+
+def list_update_times(session: Session) -> list[datetime]:
+    """Return the distinct `updated_at` values of all records, in ascending order."""
+    selects = [select(record_type.model.updated_at) for record_type in RECORD_TYPES.values()]
+    return sorted(session.scalars(union(*selects)))
 
 
 def build_status_filter(

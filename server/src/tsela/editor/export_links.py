@@ -1,6 +1,5 @@
 """Signs the links through which a phone's browser, which has no bearer token, gets an export."""
 
-import hmac
 from datetime import timedelta
 from uuid import UUID
 
@@ -12,6 +11,7 @@ from tsela.auth.tokens import ALGORITHM
 from tsela.catalogue.enums import RecordKind
 from tsela.catalogue.importing.exporter import CsvDelimiter
 from tsela.context import AppContext
+from tsela.digests import compute_digest
 from tsela.editor.schemas import ExportLink
 from tsela.errors import ApiError, ErrorCode
 
@@ -40,5 +40,4 @@ def check_export_token(session: Session, context: AppContext, kind: RecordKind, 
 
 def derive_signing_key(context: AppContext) -> jwt.Key:
     """A link stays in browser histories and access logs, so it must not pass as a bearer token."""
-    secret = context.settings.jwt_secret.get_secret_value()
-    return jwt.Key.load(hmac.digest(secret.encode(), b"export-link", "sha256"), ALGORITHM)
+    return jwt.Key.load(compute_digest(context.settings.jwt_secret, "export-link"), ALGORITHM)

@@ -7,8 +7,9 @@ from pathlib import Path
 from sqlalchemy.orm import Session
 
 from tsela.catalogue.enums import RecordKind, RecordStatus
+from tsela.catalogue.importing.file_reader import read_table
 from tsela.catalogue.importing.importer import apply_import, plan_import
-from tsela.catalogue.importing.table import TableRow, read_table
+from tsela.catalogue.importing.table import TableRow
 from tsela.catalogue.record_types import RECORD_TYPES, RecordType
 from tsela.catalogue.writer import lock_catalogue
 

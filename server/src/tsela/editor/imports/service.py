@@ -1,4 +1,4 @@
-"""Starts, reads and approves import jobs. `editor/tasks.py` does their work."""
+"""Starts, reads and approves import jobs. `tasks.py` does their work."""
 
 from datetime import timedelta
 from uuid import UUID
@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from tsela.catalogue.enums import RecordKind
 from tsela.context import AppContext
-from tsela.editor import tasks
+from tsela.editor.imports import tasks
 from tsela.editor.imports.models import ImportJob
 from tsela.editor.imports.schemas import ImportFailureCode, ImportPreview, ImportStatus
 from tsela.editor.imports.transitions import build_failure_values, update_job

@@ -6,10 +6,12 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from celery import Celery
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from tsela.catalogue.importing.file_reader import read_table
 from tsela.catalogue.importing.importer import apply_import, plan_import
-from tsela.catalogue.importing.table import FileTooLargeError, InvalidFileError, read_table
+from tsela.catalogue.importing.table import FileTooLargeError, InvalidFileError
 from tsela.catalogue.record_types import RECORD_TYPES
 from tsela.catalogue.writer import lock_catalogue
 from tsela.context import AppContext
@@ -34,8 +36,7 @@ def register_tasks(celery: Celery, context: AppContext) -> None:
 def plan_import_job(context: AppContext, job_id: str) -> None:
     phase = JobPhase(context, UUID(job_id), ImportStatus.PLANNING)
     with phase.record_failures(), context.session_factory() as session:
-        job = session.get(ImportJob, phase.job_id)
-        if job is None or job.status is not phase.status:
+        if (job := phase.find_job(session)) is None:
             return
         rows = read_table(job.file_name, job.content)
         record_type = RECORD_TYPES[job.kind]
@@ -53,8 +54,7 @@ def apply_import_job(context: AppContext, job_id: str) -> None:
     """Plan again under the catalogue lock, and write only if the plan is the one previewed."""
     phase = JobPhase(context, UUID(job_id), ImportStatus.APPLYING)
     with phase.record_failures(), context.session_factory() as session:
-        job = session.get(ImportJob, phase.job_id)
-        if job is None or job.status is not phase.status:
+        if (job := phase.find_job(session)) is None:
             return
         rows = read_table(job.file_name, job.content)
         lock_catalogue(session)
@@ -86,6 +86,9 @@ class JobPhase:
     context: AppContext
     job_id: UUID
     status: ImportStatus
+
+    def find_job(self, session: Session) -> ImportJob | None:
+        return session.scalar(select(ImportJob).filter_by(id=self.job_id, status=self.status))
 
     def update_job(self, session: Session, **values: object) -> bool:
         now = self.context.adapters.get_current_time()
