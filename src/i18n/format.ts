@@ -7,7 +7,9 @@ import {countDaysBetween, getLocalDate, splitIsoDate, type IsoDate} from '../dom
 const NO_BREAK_SPACE = '\u00a0';
 
 export function formatShortMonth(date: IsoDate, t: TFunction): string {
-  return t('dates.shortMonths', {returnObjects: true})[splitIsoDate(date).month - 1] ?? '';
+  const {month} = splitIsoDate(date);
+  // One element by its key: `returnObjects` would translate all twelve on each call.
+  return t(`dates.shortMonths.${month - 1}`, {defaultValue: String(month)});
 }
 
 /** "30 Sep" */
