@@ -30,7 +30,8 @@ export function Toggle({label, hint, value, onChange}: ToggleProps): ReactNode {
           </AppText>
         )}
       </Touchable>
-      <Switch aria-label={label} value={value} onValueChange={onChange} />
+      {/* A native switch ignores `aria-label`. */}
+      <Switch accessibilityLabel={label} value={value} onValueChange={onChange} />
     </View>
   );
 }
