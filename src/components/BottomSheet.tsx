@@ -1,6 +1,6 @@
-import type {ReactNode} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, Modal, Pressable, StyleSheet, View} from 'react-native';
+import {Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {layout, radius, spacing, useTheme} from '../theme';
@@ -19,6 +19,8 @@ export function BottomSheet({title, onClose, children}: BottomSheetProps): React
   const {t} = useTranslation();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
+  // Otherwise a field under the sheet keeps the focus and its keyboard.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       aria-label={title}

@@ -56,6 +56,7 @@ export function OptionSheet<Value>({
     <BottomSheet title={title} onClose={onClose}>
       <FlatList
         data={options}
+        keyboardShouldPersistTaps="handled"
         initialNumToRender={20}
         keyExtractor={option => String(option.value)}
         renderItem={({item}) => renderOption(item)}

@@ -1,5 +1,5 @@
 import {useCallback, useState, type ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import {Snackbar} from 'react-native-paper';
 
 import {radius} from '../theme';
@@ -27,11 +27,12 @@ export {useShowToast};
 
 export function ToastProvider({children}: {children: ReactNode}): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
-  const showToast = useCallback<ShowToast>(
+  const showToast = useCallback<ShowToast>((message, action) => {
+    // An open keyboard would cover the snackbar.
+    Keyboard.dismiss();
     // A new key mounts a new snackbar, whose timer starts again.
-    (message, action) => setToast(previous => ({key: (previous?.key ?? 0) + 1, message, action})),
-    [],
-  );
+    setToast(previous => ({key: (previous?.key ?? 0) + 1, message, action}));
+  }, []);
   return (
     <ToastContext value={showToast}>
       {children}

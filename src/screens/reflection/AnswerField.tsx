@@ -4,7 +4,7 @@ import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {object, string} from 'yup';
 
-import {TextField, type TextFieldProps} from '../../components/TextField';
+import {TextField} from '../../components/TextField';
 import {countExcessCharacters, type StepName} from '../../domain/reflection';
 import {useReflectionAnswer} from './useReflectionAnswer';
 
@@ -14,12 +14,12 @@ const answerSchema = object({
     .test('maxLength', text => countExcessCharacters(text) === 0),
 });
 
-interface AnswerFieldProps extends Pick<TextFieldProps, 'ref'> {
+interface AnswerFieldProps {
   reflectionId: string;
   stepName: StepName;
 }
 
-export function AnswerField({reflectionId, stepName, ref}: AnswerFieldProps): ReactNode {
+export function AnswerField({reflectionId, stepName}: AnswerFieldProps): ReactNode {
   const {t} = useTranslation();
   const {answer, saveAnswer} = useReflectionAnswer(reflectionId, stepName);
   const {control, trigger} = useForm({
@@ -37,7 +37,6 @@ export function AnswerField({reflectionId, stepName, ref}: AnswerFieldProps): Re
   // `maxLength` is not set, because it would truncate pasted text without a message.
   return (
     <TextField
-      ref={ref}
       multiline
       label={t('reflection.step.answer')}
       placeholder={t('reflection.step.placeholder')}

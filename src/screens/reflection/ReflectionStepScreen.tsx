@@ -1,6 +1,6 @@
-import {useRef, type ComponentRef, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View, type ScrollView, type TextInput} from 'react-native';
+import {View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
@@ -13,7 +13,7 @@ import {StepProgress} from '../../components/StepProgress';
 import {Screen} from '../../containers/Screen';
 import {STEP_NAMES} from '../../domain/reflection';
 import type {RootScreenProps} from '../../navigation/types';
-import {layout, spacing} from '../../theme';
+import {layout} from '../../theme';
 import {AnswerField} from './AnswerField';
 import {STEP_APPEARANCE} from './stepAppearance';
 
@@ -24,21 +24,11 @@ export function ReflectionStepScreen({
   route,
 }: RootScreenProps<'ReflectionStep'>): ReactNode {
   const {t} = useTranslation();
-  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
-  const fieldOffset = useRef(0);
   const {id, stepIndex} = route.params;
   const stepName = STEP_NAMES[stepIndex]!;
   const appearance = STEP_APPEARANCE[stepName];
   const isLastStep = stepIndex === STEP_NAMES.length - 1;
   const openReview = (): void => navigation.popTo('Reflection');
-
-  // The keyboard shrinks the scroll view, which can leave the field outside it.
-  function scrollToFocusedField(): void {
-    if (inputRef.current?.isFocused()) {
-      scrollRef.current?.scrollTo({y: fieldOffset.current - spacing.sm});
-    }
-  }
 
   return (
     <Screen
@@ -73,7 +63,7 @@ export function ReflectionStepScreen({
           />
         </View>
       }>
-      <ScrollBody key={`${id}:${stepName}`} ref={scrollRef} onLayout={scrollToFocusedField}>
+      <ScrollBody key={`${id}:${stepName}`}>
         <Card>
           <View style={layout.row}>
             <IconTile {...appearance} size={52} />
@@ -90,12 +80,7 @@ export function ReflectionStepScreen({
             </View>
           ))}
         </Card>
-        <View
-          onLayout={event => {
-            fieldOffset.current = event.nativeEvent.layout.y;
-          }}>
-          <AnswerField ref={inputRef} reflectionId={id} stepName={stepName} />
-        </View>
+        <AnswerField reflectionId={id} stepName={stepName} />
         <Notice
           tone={appearance.tone}
           icon="format-quote-open"
