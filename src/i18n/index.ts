@@ -4,7 +4,10 @@ import 'intl-pluralrules';
 import {createInstance, type i18n as I18n} from 'i18next';
 
 import type {Language} from '../api/types';
+import {af} from './locales/af';
 import {en} from './locales/en';
+import {xh} from './locales/xh';
+import {zu} from './locales/zu';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -25,7 +28,12 @@ export function createI18n(language: Language = 'en'): I18n {
   i18n.init({
     lng: language,
     fallbackLng: 'en',
-    resources: {en: {translation: en}},
+    resources: {
+      en: {translation: en},
+      af: {translation: af},
+      zu: {translation: zu},
+      xh: {translation: xh},
+    },
     initAsync: false,
     // React Native renders strings as text, so HTML escaping would show as entities.
     interpolation: {escapeValue: false},
