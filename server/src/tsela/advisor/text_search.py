@@ -6,6 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
+    ARRAY,
     CTE,
     ColumnElement,
     Double,
@@ -20,7 +21,6 @@ from sqlalchemy import (
     or_,
     select,
     union_all,
-    values,
 )
 from sqlalchemy.orm import Session
 
@@ -151,9 +151,14 @@ def weigh_alternatives(text: str, term: SearchTerm) -> dict[str, float]:
 def build_phrase_table(rows: list[tuple[str, str, float]]) -> CTE:
     """Materialised, so that each phrase is parsed once and not for every record."""
     columns = [column("term", Text), column("phrase", Text), column("weight", Double)]
-    table = values(*columns, name="phrase_values").data(rows)
+    # One array per column, because SQLAlchemy cannot cache a statement that has a VALUES list.
+    arrays = [
+        literal([row[index] for row in rows], ARRAY(item.type))
+        for index, item in enumerate(columns)
+    ]
+    table = func.unnest(*arrays).table_valued(*columns).render_derived()
     tsquery = func.phraseto_tsquery("english", table.c.phrase)
-    return select(table, tsquery.label("tsquery")).cte().prefix_with("MATERIALIZED")
+    return select(*table.c, tsquery.label("tsquery")).cte().prefix_with("MATERIALIZED")
 
 
 def build_location_filter(query: SearchQuery) -> ColumnElement[bool]:
