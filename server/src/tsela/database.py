@@ -8,8 +8,15 @@ from enum import StrEnum
 from sqlalchemy import DateTime, Engine, Enum, MetaData, Text, create_engine, make_url
 from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
 
-CONNECT_TIMEOUT_SECONDS = 5
 CONNECTION_POOL_SIZE = 20
+CONNECTION_PARAMETERS = {
+    "options": "-c timezone=UTC",
+    "connect_timeout": 5,
+    # Without these, a query to a host that has vanished, as in a failover, waits for many minutes.
+    "keepalives_idle": 10,
+    "keepalives_interval": 5,
+    "tcp_user_timeout": 30_000,
+}
 
 
 class Base(DeclarativeBase):
@@ -46,7 +53,7 @@ def create_database_engine(database_url: str) -> Engine:
         max_overflow=0,
         # Bound parameters hold users' text, which must stay out of logged exceptions.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        connect_args=CONNECTION_PARAMETERS,
     )
 
 
