@@ -3,13 +3,14 @@ from datetime import date
 import pytest
 
 from tests.factories import create_record
+from tests.sync.helpers import REFLECTION_STEPS
 from tsela.advisor.prompt import SYSTEM_PROMPT
 
 MATHEMATICS_MARK = {"subjectCode": "MATH", "percent": 65, "level": 5}
 
 
 def build_reflection(answer):
-    return {f"step{number}": answer for number in range(1, 6)}
+    return dict.fromkeys(REFLECTION_STEPS, answer)
 
 
 def test_user_and_catalogue_text_stay_out_of_the_system_message(

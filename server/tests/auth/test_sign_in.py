@@ -15,6 +15,7 @@ from tests.auth.helpers import (
 )
 from tests.helpers import build_headers, get_error, run_concurrently
 from tsela.auth.models import SignInCode, User
+from tsela.sync.row_data import Language
 
 
 @pytest.fixture
@@ -72,6 +73,13 @@ def test_mail_is_in_the_requested_language(guest_client, adapters, language, exp
 
     [mail] = adapters.mailer.sent_mails
     assert mail.body.startswith(expected_prefix)
+
+
+@pytest.mark.parametrize("language", Language)
+def test_mail_subject_holds_the_code(guest_client, adapters, language):
+    request_code(guest_client, language=language)
+
+    [mail] = adapters.mailer.sent_mails
     assert extract_code(mail.body) in mail.subject
 
 

@@ -62,10 +62,14 @@ def test_unedited_export_of_the_seed_imports_as_no_change(editor_client, session
                 assert preview["unchangedCount"] == record_count > 0
 
 
-def test_starts_with_a_byte_order_mark_and_the_identifying_columns(editor_client):
-    content = editor_client.get("/editor/exports/course").content
+def test_starts_with_a_byte_order_mark(editor_client):
+    assert editor_client.get("/editor/exports/course").content.startswith(codecs.BOM_UTF8)
 
-    assert content.startswith(codecs.BOM_UTF8 + b"key,name,")
+
+def test_first_columns_identify_the_record(editor_client):
+    [header] = read_rows(editor_client.get("/editor/exports/course").content)
+
+    assert header[:2] == ["key", "name"]
 
 
 @pytest.mark.parametrize("text", ["=1+1", "+cmd|x", "-2+3", "@SUM(A1)"])
