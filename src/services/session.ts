@@ -10,7 +10,7 @@ import type {RowData} from '../api/types';
 import {subscribeToForeground} from '../platform/appState';
 import type {PlatformServices, TokenStore, Unsubscribe} from '../platform/types';
 import {clearUserData, type AppStore} from '../store';
-import {endSession, expireSession, selectDataOwner, selectUser, setUser} from '../store/session';
+import {endSession, expireSession, selectDataOwnerId, selectUser, setUser} from '../store/session';
 import {detachFromAccount} from '../store/sync';
 import {prepareFirstSync} from './sync/firstSync';
 import {startSyncEngine, type SyncEngine} from './sync/syncEngine';
@@ -102,7 +102,7 @@ export async function restoreSession(options: SessionOptions): Promise<Session> 
     token = credentials.token;
     if (shouldClearData) {
       store.dispatch(clearUserData());
-    } else if (selectDataOwner(store.getState())?.id !== credentials.user.id) {
+    } else if (selectDataOwnerId(store.getState()) !== credentials.user.id) {
       prepareFirstSync(store, onboardingProfile);
     }
     store.dispatch(setUser(credentials.user));

@@ -5,30 +5,30 @@ import type {Account} from '../api/types';
 
 interface SessionState {
   user: Account | null;
-  /** The account that the phone's data belongs to. It remains after a sign-out. */
-  dataOwner: Account | null;
-  /** The session ended without the user's action, and the user has not yet responded. */
-  hasExpired: boolean;
+  /** The account that the phone's data belongs to. Only its id remains after a sign-out. */
+  dataOwnerId: string | null;
+  /** Set from the expiry of a session until the user signs in or continues as a guest. */
+  expiredUser: Account | null;
 }
 
-const initialState: SessionState = {user: null, dataOwner: null, hasExpired: false};
+const initialState: SessionState = {user: null, dataOwnerId: null, expiredUser: null};
 
 const slice = createSlice({
   name: 'session',
   initialState,
   reducers: {
     setUser(_state, {payload: user}: PayloadAction<Account>) {
-      return {user, dataOwner: user, hasExpired: false};
+      return {user, dataOwnerId: user.id, expiredUser: null};
     },
     endSession(state) {
       state.user = null;
     },
     expireSession(state) {
+      state.expiredUser = state.user;
       state.user = null;
-      state.hasExpired = true;
     },
     dismissSessionExpiry(state) {
-      state.hasExpired = false;
+      state.expiredUser = null;
     },
   },
 });
@@ -42,15 +42,19 @@ export function selectUser(state: RootState): Account | null {
 }
 
 /** Returns null when nobody has signed in since the phone's data was created. */
-export function selectDataOwner(state: RootState): Account | null {
-  return state.session.dataOwner;
+export function selectDataOwnerId(state: RootState): string | null {
+  return state.session.dataOwnerId;
+}
+
+export function selectExpiredUser(state: RootState): Account | null {
+  return state.session.expiredUser;
 }
 
 export function selectHasSessionExpired(state: RootState): boolean {
-  return state.session.hasExpired;
+  return selectExpiredUser(state) !== null;
 }
 
 /** Stays true while an editor whose session expired signs in again, so an open form is kept. */
 export function selectHasEditorRoute({session}: RootState): boolean {
-  return (session.hasExpired ? session.dataOwner : session.user)?.isEditor === true;
+  return (session.user ?? session.expiredUser)?.isEditor === true;
 }

@@ -169,12 +169,36 @@ describe('when a different user signs in', () => {
 });
 
 describe('account deletion', () => {
-  it('signs out and keeps the local data', async () => {
-    const context = await renderSignedInApp();
+  async function deleteAccount() {
     await openSyncedSettings();
-
     await pressButton('Delete account');
     await pressButton('Delete my account');
+  }
+
+  it('removes the email address from the phone', async () => {
+    const {services} = await renderSignedInApp();
+
+    await deleteAccount();
+
+    await waitFor(() =>
+      expect([...services.userStorage.values.values()].join()).not.toContain(LEARNER_EMAIL),
+    );
+  });
+
+  it('still asks the next user about the local data', async () => {
+    const context = await renderSignedInApp();
+    await deleteAccount();
+
+    await pressButton('Sign in');
+    await submitSignIn(context, SIBLING_EMAIL);
+
+    expect(await screen.findByText('Is this your plan?')).toBeOnTheScreen();
+  });
+
+  it('signs out and keeps the local data', async () => {
+    const context = await renderSignedInApp();
+
+    await deleteAccount();
 
     expect(await screen.findByText('Your plan has no backup')).toBeVisible();
     expect(getServerChanges(context, 'application')).toEqual([]);
@@ -184,10 +208,8 @@ describe('account deletion', () => {
   it('stays signed in when the request fails', async () => {
     const {api, services} = await renderSignedInApp();
     api.routes['DELETE /account'] = () => buildErrorResponse(503, 'service_unavailable');
-    await openSyncedSettings();
 
-    await pressButton('Delete account');
-    await pressButton('Delete my account');
+    await deleteAccount();
 
     expect(await screen.findByText("We couldn't delete your account")).toBeOnTheScreen();
     expect(services.tokenStore.token).not.toBeNull();

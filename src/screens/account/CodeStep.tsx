@@ -1,7 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {verifySignInCode, type Credentials} from '../../api/auth';
 import {Button} from '../../components/Button';
@@ -17,7 +17,6 @@ import {spacing, typography} from '../../theme';
 import {IntroHeader} from './IntroHeader';
 import {ResendButton} from './ResendButton';
 import {formatSignInError} from './signInErrorText';
-import {useFormReveal} from './useFormReveal';
 
 export interface CodeTarget {
   email: string;
@@ -32,7 +31,6 @@ interface CodeStepProps extends CodeTarget {
 
 export function CodeStep({email, isCodeNew, onVerified, onChangeEmail}: CodeStepProps): ReactNode {
   const {t} = useTranslation();
-  const {scrollProps, onFormLayout} = useFormReveal();
   const client = useApiClient();
   const showToast = useShowToast();
   const [code, setCode] = useState('');
@@ -79,31 +77,29 @@ export function CodeStep({email, isCodeNew, onVerified, onChangeEmail}: CodeStep
           onPress={() => submitCode(code)}
         />
       }>
-      <ScrollBody {...scrollProps}>
+      <ScrollBody>
         <IntroHeader
           icon="email-fast-outline"
           title={t('account.code.title')}
           message={t('account.code.message', {email})}
         />
-        <View onLayout={onFormLayout}>
-          <Card>
-            {/* No `maxLength`: it would cut pasted text before the code is extracted. */}
-            <TextField
-              label={t('account.code.label')}
-              hint={t('account.code.hint')}
-              error={errorMessage}
-              autoFocus
-              autoComplete="one-time-code"
-              inputMode="numeric"
-              enterKeyHint="done"
-              placeholder={'•'.repeat(CODE_LENGTH)}
-              value={code}
-              onChangeText={handleChangeText}
-              onSubmitEditing={() => submitCode(code)}
-              style={styles.code}
-            />
-          </Card>
-        </View>
+        <Card>
+          {/* No `maxLength`: it would cut pasted text before the code is extracted. */}
+          <TextField
+            label={t('account.code.label')}
+            hint={t('account.code.hint')}
+            error={errorMessage}
+            autoFocus
+            autoComplete="one-time-code"
+            inputMode="numeric"
+            enterKeyHint="done"
+            placeholder={'•'.repeat(CODE_LENGTH)}
+            value={code}
+            onChangeText={handleChangeText}
+            onSubmitEditing={() => submitCode(code)}
+            style={styles.code}
+          />
+        </Card>
         <Notice tone="info" icon="email-search-outline" message={t('account.code.help')} />
         <ResendButton email={email} isCodeNew={isCodeNew} onSent={handleCodeSent} />
         <Button

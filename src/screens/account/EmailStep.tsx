@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, View} from 'react-native';
+import {Keyboard} from 'react-native';
 
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
@@ -23,7 +23,6 @@ import type {CodeTarget} from './CodeStep';
 import {IntroHeader} from './IntroHeader';
 import {formatSignInError} from './signInErrorText';
 import {useCodeRequest} from './useCodeRequest';
-import {useFormReveal} from './useFormReveal';
 
 export interface EmailValues {
   emailText: string;
@@ -44,7 +43,6 @@ function selectNeedsAgreement(state: RootState): boolean {
 
 export function EmailStep({values, onChange, onContinue}: EmailStepProps): ReactNode {
   const {t} = useTranslation();
-  const {scrollProps, onFormLayout} = useFormReveal();
   const navigation = useNavigation();
   const hasExpired = useAppSelector(selectHasSessionExpired);
   const needsAgreement = useAppSelector(selectNeedsAgreement);
@@ -96,41 +94,39 @@ export function EmailStep({values, onChange, onContinue}: EmailStepProps): React
           )}
         </>
       }>
-      <ScrollBody {...scrollProps}>
+      <ScrollBody>
         <IntroHeader
           icon={hasExpired ? 'lock-clock' : 'cloud-upload-outline'}
           title={t(`${introKey}.title`)}
           message={t(`${introKey}.message`)}
         />
-        <View onLayout={onFormLayout}>
-          <Card>
-            <TextField
-              icon="email-outline"
-              label={t('account.email.label')}
-              hint={t('account.email.hint')}
-              placeholder={t('account.email.placeholder')}
-              error={getEmailError()}
-              autoCapitalize="none"
-              autoComplete="email"
-              autoCorrect={false}
-              inputMode="email"
-              enterKeyHint="send"
-              value={values.emailText}
-              onChangeText={emailText => onChange({...values, emailText})}
-              onSubmitEditing={() => submitForm({isCodeNew: true})}
+        <Card>
+          <TextField
+            icon="email-outline"
+            label={t('account.email.label')}
+            hint={t('account.email.hint')}
+            placeholder={t('account.email.placeholder')}
+            error={getEmailError()}
+            autoCapitalize="none"
+            autoComplete="email"
+            autoCorrect={false}
+            inputMode="email"
+            enterKeyHint="send"
+            value={values.emailText}
+            onChangeText={emailText => onChange({...values, emailText})}
+            onSubmitEditing={() => submitForm({isCodeNew: true})}
+          />
+          {needsAgreement && (
+            <Checkbox
+              label={t('account.email.agreement')}
+              isChecked={values.hasAgreed}
+              onChange={hasAgreed => onChange({...values, hasAgreed})}
             />
-            {needsAgreement && (
-              <Checkbox
-                label={t('account.email.agreement')}
-                isChecked={values.hasAgreed}
-                onChange={hasAgreed => onChange({...values, hasAgreed})}
-              />
-            )}
-            {isSubmitted && isAgreementMissing && (
-              <FieldError message={t('account.errors.agreementMissing')} />
-            )}
-          </Card>
-        </View>
+          )}
+          {isSubmitted && isAgreementMissing && (
+            <FieldError message={t('account.errors.agreementMissing')} />
+          )}
+        </Card>
         <RowGroup>
           {/* A phone with little memory can end the app while the user reads the mail. */}
           <IconRow

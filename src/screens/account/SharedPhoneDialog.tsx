@@ -6,17 +6,12 @@ import {useAppSelector} from '../../store/hooks';
 import {selectUnsyncedCount} from '../../store/syncChanges';
 
 interface SharedPhoneDialogProps {
-  ownerEmail: string;
   onChoose: (choice: {shouldClearData: boolean}) => void;
   onCancel: () => void;
 }
 
 /** Asks what to do with the data of the account that was signed in before. */
-export function SharedPhoneDialog({
-  ownerEmail,
-  onChoose,
-  onCancel,
-}: SharedPhoneDialogProps): ReactNode {
+export function SharedPhoneDialog({onChoose, onCancel}: SharedPhoneDialogProps): ReactNode {
   const {t} = useTranslation();
   const unsyncedCount = useAppSelector(selectUnsyncedCount);
   return (
@@ -24,8 +19,8 @@ export function SharedPhoneDialog({
       title={t('account.sharedPhone.title')}
       message={
         unsyncedCount > 0
-          ? t('account.sharedPhone.unsynced', {email: ownerEmail, count: unsyncedCount})
-          : t('account.sharedPhone.synced', {email: ownerEmail})
+          ? t('account.sharedPhone.unsynced', {count: unsyncedCount})
+          : t('account.sharedPhone.synced')
       }
       actions={[
         {label: t('account.sharedPhone.add'), onPress: () => onChoose({shouldClearData: false})},

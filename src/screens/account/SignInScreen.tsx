@@ -13,7 +13,7 @@ import type {RootState} from '../../store';
 import {useAppSelector} from '../../store/hooks';
 import {selectOnboardingDraft} from '../../store/onboardingDraft';
 import {selectProfile} from '../../store/profile';
-import {dismissSessionExpiry, selectDataOwner, selectHasSessionExpired} from '../../store/session';
+import {dismissSessionExpiry, selectDataOwnerId, selectExpiredUser} from '../../store/session';
 import {CodeStep, type CodeTarget} from './CodeStep';
 import {EmailStep, type EmailValues} from './EmailStep';
 import {SharedPhoneDialog} from './SharedPhoneDialog';
@@ -23,11 +23,11 @@ export function SignInScreen({navigation}: RootScreenProps<'SignIn'>): ReactNode
   const store = useStore<RootState>();
   const showToast = useShowToast();
   const {user, signIn} = useSession();
-  const dataOwner = useAppSelector(selectDataOwner);
-  const hasExpired = useAppSelector(selectHasSessionExpired);
+  const dataOwnerId = useAppSelector(selectDataOwnerId);
+  const expiredUser = useAppSelector(selectExpiredUser);
   const onboardingDraft = useAppSelector(selectOnboardingDraft);
   const [emailValues, setEmailValues] = useState<EmailValues>({
-    emailText: hasExpired && dataOwner ? dataOwner.email : '',
+    emailText: expiredUser?.email ?? '',
     hasAgreed: false,
   });
   const [codeTarget, setCodeTarget] = useState<CodeTarget | null>(null);
@@ -65,7 +65,7 @@ export function SignInScreen({navigation}: RootScreenProps<'SignIn'>): ReactNode
   }
 
   function handleVerified(credentials: Credentials): void {
-    if (dataOwner !== null && dataOwner.id !== credentials.user.id) {
+    if (dataOwnerId !== null && dataOwnerId !== credentials.user.id) {
       setPendingCredentials(credentials);
     } else {
       const {profile} = parseProfile(onboardingDraft, i18n.language as Language);
@@ -79,9 +79,8 @@ export function SignInScreen({navigation}: RootScreenProps<'SignIn'>): ReactNode
   return (
     <>
       <CodeStep {...codeTarget} onVerified={handleVerified} onChangeEmail={returnToEmailStep} />
-      {pendingCredentials && dataOwner && (
+      {pendingCredentials && (
         <SharedPhoneDialog
-          ownerEmail={dataOwner.email}
           onChoose={choice => completeSignIn(pendingCredentials, choice)}
           onCancel={returnToEmailStep}
         />
