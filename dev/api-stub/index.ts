@@ -60,9 +60,9 @@ async function dispatchRequest(routes: StubRoutes, request: StubRequest): Promis
 
 export async function startApiStub(initialCatalogue: CatalogueResponse): Promise<ApiStub> {
   const catalogue = createCatalogueStub(initialCatalogue);
-  const accounts = createAccountsStub(catalogue);
+  const accounts = createAccountsStub();
   const advisor = createAdvisorStub(catalogue);
-  const editor = createEditorStub(catalogue);
+  const editor = createEditorStub(catalogue, accounts);
   const routes = {...catalogue.routes, ...accounts.routes, ...advisor.routes, ...editor.routes};
   const requests: StubRequest[] = [];
 

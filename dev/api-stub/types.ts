@@ -36,3 +36,7 @@ export function buildErrorResponse(
   const body: ErrorResponse = {code, message: code, fieldErrors: [], retryAt: null, ...overrides};
   return {status, body};
 }
+
+export function dropConnection(): never {
+  throw new Error('Connection reset');
+}

@@ -1,6 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
-import {buildErrorResponse, type StubHandler} from '../../dev/api-stub/types';
+import {buildErrorResponse, dropConnection, type StubHandler} from '../../dev/api-stub/types';
 import {createI18n} from '../../src/i18n';
 import {saveApplication} from '../../src/store/applications';
 import {PROFILE_ID} from '../../src/store/profile';
@@ -9,8 +9,6 @@ import {renderApp, type RenderOptions, type TestContext} from '../support/render
 import {getServerChanges, LEARNER_EMAIL, requestCode, submitSignIn} from '../support/session';
 import {uploadChanges} from '../support/sync';
 import {enterText, pressButton, pressCheckbox, selectOption} from '../support/userActions';
-
-const dropConnection: StubHandler = () => Promise.reject(new Error('Connection reset'));
 
 async function openSignIn(options?: RenderOptions) {
   const context = await renderApp(options);

@@ -5,7 +5,6 @@ import {pressButton} from './userActions';
 /** Starts the app as an editor and opens the console. */
 export async function openConsole(options: RenderOptions = {}) {
   const context = await renderApp(buildSignedInOptions('editor', options));
-  context.api.editor.editorTokens.add(context.services.tokenStore.token!);
   await pressButton('Settings');
   await pressButton(/Editor console/);
   return context;

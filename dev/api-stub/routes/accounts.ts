@@ -2,13 +2,9 @@ import {randomInt, randomUUID} from 'node:crypto';
 
 import type {Account, Schemas} from '../../../src/api/types';
 import {InMemorySyncTable} from '../InMemorySyncTable';
-import {
-  buildErrorResponse,
-  type CatalogueStub,
-  type StubHandler,
-  type StubResponse,
-  type StubRoutes,
-} from '../types';
+import {buildErrorResponse, type StubHandler, type StubRequest, type StubRoutes} from '../types';
+
+type UserHandler = (user: Account, request: StubRequest) => ReturnType<StubHandler>;
 
 export interface AccountsStub {
   routes: StubRoutes;
@@ -19,9 +15,11 @@ export interface AccountsStub {
   getSyncTable(email: string): InMemorySyncTable;
   setEditorRole(email: string, isEditor: boolean): void;
   revokeTokens(): void;
+  /** Wraps `handleRequest` so that a request without a valid token gets 401. */
+  requireUser(handleRequest: UserHandler): StubHandler;
 }
 
-export function createAccountsStub(_catalogue: CatalogueStub): AccountsStub {
+export function createAccountsStub(): AccountsStub {
   const usersByEmail = new Map<string, Account>();
   const usersByToken = new Map<string | null, Account>();
   const codesByEmail = new Map<string, string>();
@@ -47,11 +45,11 @@ export function createAccountsStub(_catalogue: CatalogueStub): AccountsStub {
     return {token, user: {...user}};
   }
 
-  function requireUser(handleRequest: (user: Account, body: unknown) => StubResponse): StubHandler {
-    return ({token, body}) => {
-      const user = usersByToken.get(token);
+  function requireUser(handleRequest: UserHandler): StubHandler {
+    return request => {
+      const user = usersByToken.get(request.token);
       return user && user === usersByEmail.get(user.email)
-        ? handleRequest(user, body)
+        ? handleRequest(user, request)
         : buildErrorResponse(401, 'unauthorized');
     };
   }
@@ -75,7 +73,7 @@ export function createAccountsStub(_catalogue: CatalogueStub): AccountsStub {
       usersByEmail.delete(user.email);
       return {status: 204};
     }),
-    'PUT /sync': requireUser((user, body) => ({
+    'PUT /sync': requireUser((user, {body}) => ({
       body: getSyncTable(user.email).syncChanges(body as Schemas['SyncRequest']),
     })),
   };
@@ -89,5 +87,6 @@ export function createAccountsStub(_catalogue: CatalogueStub): AccountsStub {
       ensureUser(email).isEditor = isEditor;
     },
     revokeTokens: () => usersByToken.clear(),
+    requireUser,
   };
 }

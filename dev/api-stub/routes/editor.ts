@@ -16,13 +16,12 @@ import {
   type StubRequest,
   type StubRoutes,
 } from '../types';
+import type {AccountsStub} from './accounts';
 
 const PAGE_SIZE = 50;
 
 export interface EditorStub {
   routes: StubRoutes;
-  /** Any other token gets 403. */
-  editorTokens: Set<string>;
   /** What `GET /editor/change-log` returns. Writes do not add to it. */
   changeLog: Schemas['ChangeLogItem'][];
   getRecord(id: string): EditorRecord;
@@ -56,7 +55,7 @@ function matchesQuery(
   );
 }
 
-export function createEditorStub(catalogue: CatalogueStub): EditorStub {
+export function createEditorStub(catalogue: CatalogueStub, accounts: AccountsStub): EditorStub {
   const {careers, institutions, courses, bursaries, resources} = catalogue.getSnapshot();
   const records = [
     ...careers.map(record => buildStoredRecord('career', record)),
@@ -65,7 +64,6 @@ export function createEditorStub(catalogue: CatalogueStub): EditorStub {
     ...bursaries.map(record => buildStoredRecord('bursary', record)),
     ...resources.map(record => buildStoredRecord('resource', record)),
   ];
-  const editorTokens = new Set<string>();
   const changeLog: Schemas['ChangeLogItem'][] = [];
 
   function getRecord(id: string): StoredRecord {
@@ -128,14 +126,9 @@ export function createEditorStub(catalogue: CatalogueStub): EditorStub {
   }
 
   function requireEditor(handleRequest: StubHandler): StubHandler {
-    return request => {
-      if (request.token === null) {
-        return buildErrorResponse(401, 'unauthorized');
-      }
-      return editorTokens.has(request.token)
-        ? handleRequest(request)
-        : buildErrorResponse(403, 'forbidden');
-    };
+    return accounts.requireUser((user, request) =>
+      user.isEditor ? handleRequest(request) : buildErrorResponse(403, 'forbidden'),
+    );
   }
 
   function countNeedsReview(kind: RecordKind): number {
@@ -162,7 +155,6 @@ export function createEditorStub(catalogue: CatalogueStub): EditorStub {
     routes: Object.fromEntries(
       Object.entries(handlers).map(([route, handler]) => [route, requireEditor(handler)]),
     ),
-    editorTokens,
     changeLog,
     getRecord,
     updateFields(id, fields) {
