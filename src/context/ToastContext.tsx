@@ -6,8 +6,8 @@ import {radius} from '../theme';
 import {createRequiredContext} from './createRequiredContext';
 
 const DURATION_MILLISECONDS = 6_000;
-// Clears the tab bar and a screen's footer.
-const BOTTOM_OFFSET = 72;
+// Clears the tallest bottom controls: a footer of two buttons, or a floating button on a tab.
+const BOTTOM_OFFSET = 144;
 
 interface ToastAction {
   label: string;
