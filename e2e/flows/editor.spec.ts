@@ -108,7 +108,8 @@ test.describe('in the console', () => {
     await editor.selectValue('scoringMethod', 'APS');
     await app.pressButton('Add a requirement');
     await page.getByRole('combobox').selectOption('ENG_HL');
-    await app.selectOption('4');
+    await app.pressButton(/^Minimum level/);
+    await app.selectOption(/^Level 4/);
     await app.pressButton('Use this subject');
     await app.pressButton('Add an alternative');
     await page.getByRole('combobox').selectOption('ENG_FAL');

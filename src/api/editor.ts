@@ -24,6 +24,7 @@ export type StatusAction = 'publish' | 'retire';
 // 20 MB take about nine minutes at 300 kbit/s.
 export const UPLOAD_TIMEOUT_MILLISECONDS = 600_000;
 const MAX_PAGE_SIZE = 100;
+const MAX_SEARCH_LENGTH = 200;
 
 export const RECORD_PATHS: Record<RecordKind, string> = {
   career: '/editor/careers',
@@ -36,8 +37,9 @@ export const RECORD_PATHS: Record<RecordKind, string> = {
 export function fetchRecordPage(
   client: ApiClient,
   kind: RecordKind,
-  params: RecordQuery,
+  {search = '', ...filters}: RecordQuery,
 ): Promise<Schemas['RecordPage']> {
+  const params = {...filters, search: Array.from(search).slice(0, MAX_SEARCH_LENGTH).join('')};
   // The server reads `ids=a&ids=b`; by default axios sends `ids[]=a`.
   return client.sendRequest({url: RECORD_PATHS[kind], params, paramsSerializer: {indexes: null}});
 }

@@ -14,14 +14,15 @@ import {SpreadsheetsScreen} from './spreadsheets/SpreadsheetsScreen';
 const Stack = createNativeStackNavigator<EditorStackParamList>();
 
 export function EditorNavigator(): ReactNode {
-  const animation = useIsMotionReduced() ? 'none' : 'default';
+  const isMotionReduced = useIsMotionReduced();
   return (
-    <Stack.Navigator screenOptions={{headerShown: false, animation}}>
+    <Stack.Navigator
+      screenOptions={{headerShown: false, animation: isMotionReduced ? 'none' : 'default'}}>
       <Stack.Screen name="Records" component={RecordsScreen} />
       <Stack.Screen
         name="RecordForm"
         component={RecordFormScreen}
-        options={{animation: 'slide_from_bottom'}}
+        options={{animation: isMotionReduced ? 'none' : 'slide_from_bottom'}}
       />
       <Stack.Screen name="NeedsReview" component={NeedsReviewScreen} />
       <Stack.Screen name="OwnDateCourses" component={OwnDateCoursesScreen} />

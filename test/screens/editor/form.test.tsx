@@ -1,10 +1,22 @@
 import {fireEventAsync, screen, waitFor, within} from '@testing-library/react-native';
 
-import {buildErrorResponse} from '../../../dev/api-stub/types';
-import {buildBursary, buildCourse, buildResource} from '../../factories/catalogue';
+import {buildErrorResponse, dropConnection} from '../../../dev/api-stub/types';
+import {
+  buildBursary,
+  buildCourse,
+  buildInstitution,
+  buildResource,
+} from '../../factories/catalogue';
 import {chooseFile, openConsole} from '../../support/editorConsole';
+import {EDITOR_EMAIL, submitSignIn} from '../../support/session';
 import {pickSubject} from '../../support/subjectPicker';
-import {enterText, pickDate, pressButton, selectOption} from '../../support/userActions';
+import {
+  enterText,
+  pickDate,
+  pressButton,
+  pressCheckbox,
+  selectOption,
+} from '../../support/userActions';
 
 const INCOME_LABEL = /^Highest yearly household income/;
 const UPDATE_ROUTE = 'PUT /editor/bursaries/:id';
@@ -72,7 +84,7 @@ describe('saving', () => {
 
   it('keeps what was typed when the connection is lost', async () => {
     const {api} = await openBursary();
-    api.routes[UPDATE_ROUTE] = () => Promise.reject(new Error('connection lost'));
+    api.routes[UPDATE_ROUTE] = dropConnection;
 
     await enterText('Title', 'Desert Bursary');
     await pressButton('Save');
@@ -126,6 +138,80 @@ describe('saving', () => {
     await pressButton('Back');
 
     expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+  });
+});
+
+describe('after the session expires', () => {
+  async function signInAfterRefusedSave() {
+    const context = await openBursary();
+    await enterText('Title', 'Desert Bursary');
+    context.api.accounts.revokeTokens();
+    await pressButton('Save');
+    await submitSignIn(context, EDITOR_EMAIL);
+    await screen.findByLabelText('Title');
+    return context;
+  }
+
+  it('returns to the form as it was typed', async () => {
+    await signInAfterRefusedSave();
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Desert Bursary');
+    expect(screen.getByText('Not saved yet')).toBeVisible();
+    expect(screen.queryByText('Please sign in again.')).toBeNull();
+  });
+
+  it('saves with the new token', async () => {
+    const {api} = await signInAfterRefusedSave();
+
+    await saveForm();
+
+    expect(api.editor.getRecord(bursary.id).fields).toMatchObject({title: 'Desert Bursary'});
+  });
+});
+
+describe('retrying a new record', () => {
+  const CREATE_ROUTE = 'POST /editor/bursaries';
+
+  /** Before the connection drops, the server stores the sent fields with `storedOverrides`. */
+  async function saveDraftWithoutResponse(storedOverrides = {}) {
+    const {api} = await openConsole();
+    const handleCreate = api.routes[CREATE_ROUTE]!;
+    api.routes[CREATE_ROUTE] = jest.fn(handleCreate).mockImplementationOnce(request => {
+      handleCreate({...request, body: {...(request.body as object), ...storedOverrides}});
+      return dropConnection();
+    });
+    await selectOption('Bursaries');
+    await pressButton('New bursary');
+    await enterText('Title', 'Desert Bursary');
+    await enterText('Funder', 'Desert Trust');
+    await enterText('Where the facts come from', "Funder's website");
+    await pressCheckbox('Science');
+    await pressButton('Save draft');
+    await screen.findByText('Not saved yet');
+  }
+
+  async function retryAndOpenList() {
+    await pressButton('Save draft');
+    await screen.findByText('Saved');
+    await pressButton('Back');
+  }
+
+  it('updates the draft whose response was lost', async () => {
+    await saveDraftWithoutResponse();
+    await enterText('Title', 'Namaqua Bursary');
+
+    await retryAndOpenList();
+
+    await screen.findByText('Namaqua Bursary');
+    expect(screen.getByText('1 record')).toBeOnTheScreen();
+  });
+
+  it('does not overwrite a different draft with the same title', async () => {
+    await saveDraftWithoutResponse({funder: 'Another Trust'});
+
+    await retryAndOpenList();
+
+    expect(await screen.findByText('2 records')).toBeOnTheScreen();
   });
 });
 
@@ -220,6 +306,20 @@ it('derives the level of a required subject from its percentage', async () => {
   expect(api.editor.getRecord(course.id).fields).toMatchObject({
     requiredSubjects: [{anyOf: [{subjectCode: 'MATH', minLevel: 5, minPercent: 65}]}],
   });
+});
+
+it('tells institutions of one name apart by their type', async () => {
+  const institutions = [
+    buildInstitution({name: 'Karoo Campus', type: 'private'}),
+    buildInstitution({name: 'Karoo Campus', type: 'mbaSchool'}),
+  ];
+  await openConsole({catalogue: {institutions}});
+  await pressButton('New course');
+
+  await pressButton(/^Institution/);
+
+  expect(await screen.findByText('Private institution')).toBeOnTheScreen();
+  expect(screen.getByText('MBA school')).toBeOnTheScreen();
 });
 
 it("names the courses with their own dates after an institution's dates change", async () => {

@@ -4,7 +4,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {getErrorCode} from '../../../api/client';
+import {getErrorCode, type ApiErrorCode} from '../../../api/client';
 import type {EditorRecord} from '../../../api/editor';
 import type {RecordKind} from '../../../api/types';
 import {ActionDialog} from '../../../components/ActionDialog';
@@ -21,6 +21,22 @@ import {ATTACHMENT_MUTATION_KEY, AttachmentSection} from './AttachmentSection';
 import {FormBody} from './FormBody';
 import {FormHeader} from './FormHeader';
 import {useRecordForm} from './useRecordForm';
+
+function WriteErrorNotice({errorCode}: {errorCode: ApiErrorCode}): ReactNode {
+  const {t} = useTranslation();
+  // After a 401, SignIn covers the form until the editor has signed in again.
+  if (errorCode === 'unauthorized') {
+    return <Notice tone="warning" message={t('editor.form.notSaved')} />;
+  }
+  return (
+    <Notice
+      tone="danger"
+      icon="alert-circle-outline"
+      title={t('editor.form.notSaved')}
+      message={t(`errors.api.${errorCode}`)}
+    />
+  );
+}
 
 interface RecordFormProps {
   kind: RecordKind;
@@ -57,12 +73,7 @@ export function RecordForm({kind, initialRecord}: RecordFormProps): ReactNode {
       footer={
         <View style={layout.stack}>
           {errorCode !== null && errorCode !== 'stale_record' && (
-            <Notice
-              tone="danger"
-              icon="alert-circle-outline"
-              title={t('editor.form.notSaved')}
-              message={t(`errors.api.${errorCode}`)}
-            />
+            <WriteErrorNotice errorCode={errorCode} />
           )}
           <View style={layout.row}>
             {record && (

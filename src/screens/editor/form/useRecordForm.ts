@@ -5,13 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 
 import {ApiError, getErrorCode, type ApiErrorCode} from '../../../api/client';
-import {
-  createRecord,
-  fetchRecord,
-  updateRecord,
-  type EditorRecord,
-  type FieldChange,
-} from '../../../api/editor';
+import {fetchRecord, updateRecord, type EditorRecord, type FieldChange} from '../../../api/editor';
 import type {RecordKind} from '../../../api/types';
 import {useApiClient} from '../../../context/ApiClientContext';
 import {useShowToast} from '../../../context/ToastContext';
@@ -25,6 +19,7 @@ import {
 } from '../fields/formValues';
 import type {FieldName, FormValues} from '../fields/types';
 import {useRefreshAfterWrite} from '../queries';
+import {useCreateDraft} from './useCreateDraft';
 
 /** An object, so that a second request for the same target scrolls again. */
 export interface ScrollRequest {
@@ -57,6 +52,7 @@ export function useRecordForm(
   const client = useApiClient();
   const showToast = useShowToast();
   const refreshAfterWrite = useRefreshAfterWrite();
+  const createDraft = useCreateDraft(kind);
   const [record, setRecord] = useState(initialRecord);
   const [errorCode, setErrorCode] = useState<ApiErrorCode | null>(null);
   const [savedChanges, setSavedChanges] = useState<FieldChange[]>([]);
@@ -104,7 +100,7 @@ export function useRecordForm(
     try {
       const savedRecord = await (record
         ? updateRecord(client, kind, record, fields)
-        : createRecord(client, kind, fields));
+        : createDraft(fields));
       // With `values` as the base, text that was typed during the request is kept.
       rebaseForm(savedRecord, values);
       setSavedChanges(record ? listFieldChanges(record.fields, savedRecord.fields) : []);

@@ -15,6 +15,7 @@ import {spacing} from '../../../theme';
 import {PagedList} from '../PagedList';
 import {useRecordPages} from '../queries';
 import {useDebouncedValue} from '../useDebouncedValue';
+import {useFormatSubtitle} from '../useFormatSubtitle';
 
 const ICONS = {
   radio: {selected: 'radiobox-marked', unselected: 'radiobox-blank'},
@@ -39,6 +40,7 @@ export function RecordPickerSheet({
 }: RecordPickerSheetProps): ReactNode {
   const {t} = useTranslation();
   const {height} = useWindowDimensions();
+  const formatSubtitle = useFormatSubtitle();
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
   const query = useRecordPages(kind, {search});
@@ -51,7 +53,10 @@ export function RecordPickerSheet({
         role={rowRole}
         aria-checked={isSelected}
         title={title}
-        subtitle={joinDetails(status !== 'published' && t(`editor.statuses.${status}`), subtitle)}
+        subtitle={joinDetails(
+          status !== 'published' && t(`editor.statuses.${status}`),
+          formatSubtitle({id, subtitle}),
+        )}
         trailing={isSelected ? <Icon name={selected} tone="primary" /> : <Icon name={unselected} />}
         onPress={() => onPressRecord(id)}
       />

@@ -7,6 +7,7 @@ import {TextLink} from '../../../components/TextLink';
 import {joinDetails} from '../../../i18n/format';
 import type {InputProps} from '../fields/types';
 import {useRecordLabels} from '../queries';
+import {useFormatSubtitle} from '../useFormatSubtitle';
 import {RecordPickerSheet} from './RecordPickerSheet';
 import {RemovableRow} from './RemovableRow';
 import {SheetField} from './SelectInputs';
@@ -14,12 +15,14 @@ import {SheetField} from './SelectInputs';
 const COLLAPSED_COURSE_COUNT = 5;
 
 export function InstitutionInput({value, onChange, ...fieldProps}: InputProps<string>): ReactNode {
+  const formatSubtitle = useFormatSubtitle();
   const selectedIds = value === '' ? [] : [value];
   const [institution] = useRecordLabels('institution', selectedIds);
   return (
     <SheetField
       {...fieldProps}
       valueText={institution?.title}
+      hint={institution?.subtitle && formatSubtitle(institution)}
       renderSheet={onClose => (
         <RecordPickerSheet
           kind="institution"

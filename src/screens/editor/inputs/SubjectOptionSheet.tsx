@@ -6,13 +6,12 @@ import type {SubjectOption} from '../../../api/types';
 import {BottomSheet} from '../../../components/BottomSheet';
 import {Button} from '../../../components/Button';
 import {FormField} from '../../../components/FormField';
-import {SegmentedControl} from '../../../components/SegmentedControl';
 import {SubjectPicker} from '../../../components/SubjectPicker';
 import {TextField} from '../../../components/TextField';
 import {getAchievementLevel, parsePercent} from '../../../domain/aps';
 import {layout} from '../../../theme';
-
-const LEVEL_OPTIONS = [1, 2, 3, 4, 5, 6, 7].map(level => ({value: level, label: String(level)}));
+import {listLevelOptions} from '../fields/options';
+import {SelectInput} from './SelectInputs';
 
 interface SubjectOptionSheetProps {
   title: string;
@@ -59,19 +58,17 @@ export function SubjectOptionSheet({
             onChange={setSubjectCode}
           />
         </FormField>
-        <FormField
+        <SelectInput
+          isRequired
           label={t('editor.subjects.level')}
-          error={minLevel === null ? requiredError : undefined}>
-          <SegmentedControl
-            label={t('editor.subjects.level')}
-            options={LEVEL_OPTIONS}
-            value={minLevel}
-            onChange={level => {
-              setSelectedLevel(level);
-              setPercentText('');
-            }}
-          />
-        </FormField>
+          error={minLevel === null ? requiredError : undefined}
+          options={listLevelOptions(t)}
+          value={String(minLevel ?? '')}
+          onChange={level => {
+            setSelectedLevel(Number(level));
+            setPercentText('');
+          }}
+        />
         <TextField
           label={t('editor.subjects.percent')}
           hint={t('editor.subjects.percentHint')}

@@ -10,6 +10,7 @@ import {useToday} from '../../../context/TodayContext';
 import {formatDate, formatTimestamp} from '../../../i18n/format';
 import {layout} from '../../../theme';
 import {StatusPill} from '../StatusPill';
+import {useFormatSubtitle} from '../useFormatSubtitle';
 
 interface RecordRowProps {
   record: RecordSummary;
@@ -20,13 +21,14 @@ interface RecordRowProps {
 export const RecordRow = memo(({record, onOpen, onOpenMenu}: RecordRowProps): ReactNode => {
   const {t} = useTranslation();
   const {localDate, sastDate} = useToday();
+  const formatSubtitle = useFormatSubtitle();
   const {title, closesOn} = record;
   const isClosed = closesOn !== null && closesOn < sastDate;
   return (
     <SummaryCard
       leading={null}
       title={title}
-      subtitle={record.subtitle}
+      subtitle={formatSubtitle(record)}
       onPress={() => onOpen(record)}
       accessory={
         <IconButton
