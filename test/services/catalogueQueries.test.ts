@@ -53,6 +53,15 @@ it('stores a changed record', async () => {
   expect(await loadStoredCourses()).toEqual([changedCourse]);
 });
 
+it('stores text outside ASCII unchanged', async () => {
+  const accentedCourse = {...course, name: 'Ingenieurswese ë N4–N6 \\ 🎓'};
+  api.catalogue.applyChanges({courses: [accentedCourse]});
+
+  await createRefreshFunction()();
+
+  expect(await loadStoredCourses()).toEqual([accentedCourse]);
+});
+
 it('writes no record when nothing changed', async () => {
   await createRefreshFunction()();
   const setMany = jest.spyOn(storage, 'setMany');

@@ -32,6 +32,14 @@ export async function loadCatalogueCache(
   }
 }
 
+/** One character outside ASCII makes the engine hold the whole text at two bytes per character. */
+function escapeNonAscii(json: string): string {
+  return json.replace(
+    /[\u0080-\uffff]/g,
+    character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
 /** Stores the records with their cursor. With a null `catalogue`, only the time is updated. */
 export function saveCatalogueCache(
   storage: KeyValueStorage,
@@ -41,7 +49,9 @@ export function saveCatalogueCache(
   const textByKey: Record<string, string> = {[REFRESHED_AT_KEY]: refreshedAt};
   if (catalogue !== null) {
     const snapshot = {...catalogue, recordsById: undefined};
-    textByKey[SNAPSHOT_KEY] = JSON.stringify({cacheVersion: CACHE_VERSION, snapshot});
+    textByKey[SNAPSHOT_KEY] = escapeNonAscii(
+      JSON.stringify({cacheVersion: CACHE_VERSION, snapshot}),
+    );
   }
   return writeChunkedValues(storage, textByKey);
 }
