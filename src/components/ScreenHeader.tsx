@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
   curved: {borderBottomLeftRadius: radius.header, borderBottomRightRadius: radius.header},
   bar: {flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingHorizontal: spacing.sm},
   tabBar: {minHeight: 60, paddingRight: spacing.md},
-  title: {flex: 1, paddingHorizontal: spacing.sm},
+  title: {flex: 1, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs},
   controls: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
 });
