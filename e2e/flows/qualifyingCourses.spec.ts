@@ -1,5 +1,5 @@
+import {TYPICAL_MARKS} from '../../test/factories/marks';
 import {expect, test} from '../support/fixtures';
-import {TYPICAL_MARKS} from '../support/marks';
 
 test('a new learner goes from marks to the reasons for qualifying', async ({app, page, t}) => {
   await app.openApp({profile: null});

@@ -1,18 +1,7 @@
 import {calculateAps, getAchievementLevel} from '../../src/domain/aps';
 import {saveApsResult} from '../../src/store/apsResults';
-import {buildMarks} from '../../test/factories/marks';
+import {NO_PASS_MARKS, TYPICAL_MARKS} from '../../test/factories/marks';
 import {expect, test} from '../support/fixtures';
-import {TYPICAL_MARKS} from '../support/marks';
-
-const LOW_MARKS = buildMarks({
-  SASL_HL: 41,
-  ENG_FAL: 28,
-  MATH_LIT: 44,
-  AGRI_MGMT: 38,
-  CAT: 35,
-  TOURISM: 39,
-  LO: 55,
-});
 
 test('calculator from empty to incomplete', async ({app, t, captureScreen}) => {
   const selectSubject = (number: number, subjectCode: string) =>
@@ -48,8 +37,8 @@ test('calculator from empty to incomplete', async ({app, t, captureScreen}) => {
 test('calculator, history and scores with marks', async ({app, t, captureScreen}) => {
   const earlierResult = {
     id: 'earlier',
-    subjects: LOW_MARKS.map(mark => ({...mark, level: getAchievementLevel(mark.percent)})),
-    total: calculateAps(LOW_MARKS).total,
+    subjects: NO_PASS_MARKS.map(mark => ({...mark, level: getAchievementLevel(mark.percent)})),
+    total: calculateAps(NO_PASS_MARKS).total,
     createdAt: '2026-06-30T10:00:00.000Z',
   };
   await app.openApp({marks: TYPICAL_MARKS, actions: [saveApsResult(earlierResult)]});
@@ -86,7 +75,7 @@ test('results with many matches', async ({app, page, t, captureScreen}) => {
 });
 
 test('results without a match', async ({app, t, captureScreen}) => {
-  await app.openApp({marks: LOW_MARKS});
+  await app.openApp({marks: NO_PASS_MARKS});
   await app.pressCard(t('admission.passTypes.none'));
   await expect(app.findText(t('aps.results.noMatchesTitle'))).toBeVisible();
   await expect(app.findText(t('aps.improvements.loading'))).toBeHidden();

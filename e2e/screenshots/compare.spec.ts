@@ -1,6 +1,6 @@
+import {TYPICAL_MARKS} from '../../test/factories/marks';
 import {openExploreRecord} from '../support/exploreActions';
 import {test} from '../support/fixtures';
-import {TYPICAL_MARKS} from '../support/marks';
 
 test('compare with marks', async ({app, t, captureScreen}) => {
   await app.openApp({marks: TYPICAL_MARKS});
@@ -23,8 +23,6 @@ test('compare with marks', async ({app, t, captureScreen}) => {
 test('compare without marks', async ({app, t, captureScreen}) => {
   await app.openApp();
   await app.openTab(t('common.tabs.Explore'));
-  await app.enterText(t('explore.search.course'), 'wizardry');
-  await app.findText(t('catalogue.noResults.title')).waitFor();
   await app.pressButton(t('compare.title'));
   await captureScreen('compare-empty');
 

@@ -1,7 +1,7 @@
+import {TYPICAL_MARKS} from '../../test/factories/marks';
 import type {AppPage} from '../support/AppPage';
 import {openExploreRecord} from '../support/exploreActions';
 import {test} from '../support/fixtures';
-import {TYPICAL_MARKS} from '../support/marks';
 
 function scrollToText(app: AppPage, text: string) {
   return app.findText(text).evaluate(element => element.scrollIntoView({block: 'center'}));

@@ -1,5 +1,5 @@
+import {TYPICAL_MARKS} from '../../test/factories/marks';
 import {expect, test} from '../support/fixtures';
-import {TYPICAL_MARKS} from '../support/marks';
 
 test('explore lists', async ({app, t, captureScreen}) => {
   await app.openApp({marks: TYPICAL_MARKS});

@@ -2,9 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {Fragment, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import type {Course} from '../api/types';
 import {Chip} from '../components/Chip';
 import {ChipRow} from '../components/ChipRow';
 import {FilterChip} from '../components/FilterChip';
+import type {Option} from '../components/OptionSheet';
 import {useCatalogue} from '../context/CatalogueContext';
 import {listFilterCountries} from '../domain/catalogueFilters';
 import type {ExploreFilters} from '../domain/exploreResults';
@@ -18,25 +20,43 @@ import {
 import {selectEligibilityMarks} from '../store/apsResults';
 import {useAppSelector} from '../store/hooks';
 
-export type FilterName =
-  'isQualified' | 'field' | 'qualType' | 'institutionType' | 'province' | 'country' | 'topic';
+export type FilterName = keyof ExploreFilters;
 
 interface CatalogueFilterChipsProps {
   names: readonly FilterName[];
   filters: ExploreFilters;
   onChange: (filters: ExploreFilters) => void;
+  /** The unfiltered list. If set, only its institutions and qualifications are offered. */
+  courses?: readonly Course[];
+  /** Further chips, after the filters. */
+  children?: ReactNode;
 }
 
 export function CatalogueFilterChips({
   names,
   filters,
   onChange,
+  courses,
+  children,
 }: CatalogueFilterChipsProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const hasMarks = useAppSelector(selectEligibilityMarks) !== null;
-  const countries = listFilterCountries(useCatalogue()?.institutions ?? [], filters);
+  const institutions = useCatalogue()?.institutions ?? [];
+  const countries = listFilterCountries(institutions, filters);
   const updateFilters = (changes: ExploreFilters): void => onChange({...filters, ...changes});
+
+  function selectOfferedOptions<Value extends string>(
+    name: 'institutionId' | 'qualType',
+    options: Option<Value>[],
+  ): Option<Value>[] {
+    if (courses === undefined) {
+      return options;
+    }
+    // A value that was selected for another list stays offered, so that its chip can name it.
+    const values = new Set([filters[name], ...courses.map(course => course[name])]);
+    return options.filter(({value}) => values.has(value));
+  }
 
   function toggleQualified(): void {
     if (hasMarks || filters.isQualified) {
@@ -67,9 +87,20 @@ export function CatalogueFilterChips({
     qualType: (
       <FilterChip
         label={t('explore.filters.qualType')}
-        options={listQualificationOptions(t)}
+        options={selectOfferedOptions('qualType', listQualificationOptions(t))}
         value={filters.qualType ?? null}
         onChange={qualType => updateFilters({qualType, country: null})}
+      />
+    ),
+    institutionId: (
+      <FilterChip
+        label={t('explore.filters.institutionId')}
+        options={selectOfferedOptions(
+          'institutionId',
+          institutions.map(({id, name}) => ({value: id, label: name})),
+        )}
+        value={filters.institutionId ?? null}
+        onChange={institutionId => updateFilters({institutionId})}
       />
     ),
     institutionType: (
@@ -118,6 +149,7 @@ export function CatalogueFilterChips({
       {[...activeNames, ...names.filter(name => !filters[name])].map(name => (
         <Fragment key={name}>{chips[name]}</Fragment>
       ))}
+      {children}
     </ChipRow>
   );
 }

@@ -7,31 +7,47 @@ import {Button} from '../components/Button';
 import {selectApplicationIdByRefId} from '../store/applications';
 import {useAppSelector} from '../store/hooks';
 
+const ACTION_APPEARANCE = {
+  add: {variant: 'filled', icon: 'plus'},
+  open: {variant: 'outlined', icon: 'check'},
+} as const;
+
 interface TrackButtonProps extends Pick<ViewProps, 'style'> {
   kind: 'course' | 'bursary';
   refId: string;
+  /** For a narrow column: outlined, with a short label and no icon. */
   isCompact?: boolean;
 }
 
 /** Opens the pre-filled form for a record, or the application that already tracks it. */
-export function TrackButton({kind, refId, ...buttonProps}: TrackButtonProps): ReactNode {
+export function TrackButton({kind, refId, isCompact, style}: TrackButtonProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const id = useAppSelector(state => selectApplicationIdByRefId(state, refId));
-  return id === null ? (
+  const action = id === null ? 'add' : 'open';
+
+  function openApplication(): void {
+    if (id === null) {
+      navigation.navigate('ApplicationForm', {kind, refId});
+    } else {
+      navigation.navigate('ApplicationDetail', {id});
+    }
+  }
+
+  return isCompact ? (
     <Button
-      {...buttonProps}
-      icon="plus"
-      label={t('tracker.track.add')}
-      onPress={() => navigation.navigate('ApplicationForm', {kind, refId})}
+      variant="outlined"
+      isCompact
+      label={t(`compare.track.${action}`)}
+      onPress={openApplication}
+      style={style}
     />
   ) : (
     <Button
-      {...buttonProps}
-      variant="outlined"
-      icon="check"
-      label={t('tracker.track.open')}
-      onPress={() => navigation.navigate('ApplicationDetail', {id})}
+      {...ACTION_APPEARANCE[action]}
+      label={t(`tracker.track.${action}`)}
+      onPress={openApplication}
+      style={style}
     />
   );
 }

@@ -11,6 +11,12 @@ import {
 
 export type ScoreCalculator = (requiredSubjects: readonly SubjectGroup[]) => number | null;
 
+/** A newer server can send a method that this release does not define. */
+export function isKnownScoringMethod(scoringMethod: ScoringMethod): boolean {
+  return scoringMethod in SCORING_METHODS;
+}
+
+/** `scoringMethod` must be known, as any method that has given a score is. */
 export function getMaximumScore(scoringMethod: ScoringMethod): number {
   return SCORING_METHODS[scoringMethod].maximumScore;
 }
@@ -19,8 +25,9 @@ export function getScoringFormula(
   scoringMethod: ScoringMethod,
   marks: readonly Mark[],
 ): ScoringFormula | null {
-  // A newer server can send a method that this release does not define.
-  const formula = SCORING_METHODS[scoringMethod]?.formula ?? null;
+  const formula = isKnownScoringMethod(scoringMethod)
+    ? SCORING_METHODS[scoringMethod].formula
+    : null;
   return marks.some(mark => formula?.unscoredSubjects?.includes(mark.subjectCode)) ? null : formula;
 }
 

@@ -1,5 +1,12 @@
 import type {SubjectCode} from '../api/types';
-import {isEnglish, isHomeLanguage, isLifeOrientation, isMathematics, type Mark} from './subjects';
+import {
+  isEnglish,
+  isHomeLanguage,
+  isLanguage,
+  isLifeOrientation,
+  isMathematics,
+  type Mark,
+} from './subjects';
 
 export const MAXIMUM_APS = 42;
 export const MAXIMUM_PERCENT = 100;
@@ -16,7 +23,11 @@ export interface Aps {
 }
 
 export type ApsWarning =
-  'missingEnglish' | 'missingLifeOrientation' | 'missingHomeLanguage' | 'missingMathematics';
+  | 'missingEnglish'
+  | 'missingLifeOrientation'
+  | 'missingHomeLanguage'
+  | 'missingSecondLanguage'
+  | 'missingMathematics';
 
 export type PercentError = 'empty' | 'notNumber' | 'notInteger' | 'outOfRange';
 
@@ -47,18 +58,18 @@ export function calculateAps(marks: readonly Mark[]): Aps {
   };
 }
 
-const EXPECTED_SUBJECTS: [ApsWarning, (subjectCode: SubjectCode) => boolean][] = [
-  ['missingEnglish', isEnglish],
-  ['missingLifeOrientation', isLifeOrientation],
-  ['missingHomeLanguage', isHomeLanguage],
-  ['missingMathematics', isMathematics],
-];
-
 export function getApsWarnings(marks: readonly Pick<Mark, 'subjectCode'>[]): ApsWarning[] {
   const subjectCodes = marks.map(mark => mark.subjectCode);
-  return EXPECTED_SUBJECTS.filter(([, isExpected]) => !subjectCodes.some(isExpected)).map(
-    ([warning]) => warning,
-  );
+  const languages = subjectCodes.filter(isLanguage);
+  const warnings: (ApsWarning | false)[] = [
+    !languages.some(isEnglish) && 'missingEnglish',
+    !subjectCodes.some(isLifeOrientation) && 'missingLifeOrientation',
+    !languages.some(isHomeLanguage) && 'missingHomeLanguage',
+    // Any other single language already has the English or the home language warning.
+    languages.length === 1 && languages[0] === 'ENG_HL' && 'missingSecondLanguage',
+    !subjectCodes.some(isMathematics) && 'missingMathematics',
+  ];
+  return warnings.filter(warning => warning !== false);
 }
 
 // South African keypads offer both a decimal comma and a decimal point.

@@ -1,6 +1,13 @@
-import type {Course, ScoringMethod, SubjectGroup, SubjectOption} from '../api/types';
+import type {
+  Course,
+  CourseCondition,
+  ScoringMethod,
+  SubjectGroup,
+  SubjectOption,
+} from '../api/types';
 import {createScoreCalculator, type ScoreCalculator} from './admissionScore';
 import {calculateAps, getAchievementLevel} from './aps';
+import {isPostgraduateCourse} from './catalogueFilters';
 import {
   getPassType,
   isPassTypeMet,
@@ -12,7 +19,7 @@ import {SCORING_METHODS} from './scoringMethods';
 import {indexMarks, type MarksBySubject, matchGroup} from './subjectMatching';
 import type {Mark} from './subjects';
 
-export interface ScoreRequirement {
+interface ScoreRequirement {
   kind: 'score';
   method: ScoringMethod;
   minimum: number;
@@ -30,7 +37,7 @@ export interface SubjectRequirement {
   mark: Mark | null;
 }
 
-export interface PassTypeRequirement {
+interface PassTypeRequirement {
   kind: 'passType';
   required: RequiredPassType;
   /** Null without marks. */
@@ -50,7 +57,7 @@ export interface Eligibility {
   score: number | null;
   minimumScore: number | null;
   /** In the order score, subjects, pass type. */
-  unmetRequirements: Requirement[];
+  unmetRequirements: CheckedRequirement[];
 }
 
 /** Shared by the TVET, postgraduate and MBA courses, which have no requirement on marks. */
@@ -161,13 +168,26 @@ function checkRequirements(
   return requirements.length > 0 ? requirements.slice() : requirements;
 }
 
+/** Whether a course with the condition can have the status `qualified`. */
+const ALLOWS_QUALIFIED: Record<CourseCondition, boolean> = {
+  any_language_group: true,
+  n_of_m: true,
+  conditional_route: true,
+  unnamed_subject_minimums: false,
+  unlisted_condition: false,
+  selection_step: true,
+  nbt: true,
+  lower_discretionary_band: true,
+  sources_disagree: true,
+  phasing_out: true,
+};
+
 /** Whether the course has entry rules that its minimum score and subject groups do not express. */
 export function hasUnencodedRequirements(course: Course): boolean {
   return (
-    course.qualType === 'postgraduate' ||
-    course.qualType === 'mba' ||
-    course.conditions.includes('unnamed_subject_minimums') ||
-    course.conditions.includes('unlisted_condition')
+    isPostgraduateCourse(course) ||
+    // A condition from a newer server has no entry, and may be an entry rule.
+    course.conditions.some(condition => !ALLOWS_QUALIFIED[condition])
   );
 }
 

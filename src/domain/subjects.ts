@@ -135,10 +135,13 @@ export function isElective(subjectCode: SubjectCode): boolean {
   return category === 'elective' || category === 'secondAdditionalLanguage';
 }
 
-const LANGUAGE_LEVEL_SUFFIX = /_(HL|FAL|SAL)$/;
+/** Returns "ZUL" for `ZUL_HL`, and the code of any other kind of subject unchanged. */
+export function removeLanguageLevel(subjectCode: SubjectCode): string {
+  return subjectCode.replace(/_(HL|FAL|SAL)$/, '');
+}
 
 function getExclusionKey(subjectCode: SubjectCode): string {
-  return isMathematics(subjectCode) ? 'MATH' : subjectCode.replace(LANGUAGE_LEVEL_SUFFIX, '');
+  return isMathematics(subjectCode) ? 'MATH' : removeLanguageLevel(subjectCode);
 }
 
 /**

@@ -1,6 +1,7 @@
 import type {TFunction} from 'i18next';
 
 import type {Course, Institution} from '../api/types';
+import {mergeAnyTwoRule} from '../domain/anyTwoRule';
 import {
   getCourseWindow,
   getExpectedClosingDate,
@@ -11,13 +12,14 @@ import {getCourseUrl} from '../domain/courseLinks';
 import type {IsoDate} from '../domain/dates';
 import {hasUnencodedRequirements, listRequirements} from '../domain/eligibility';
 import {formatDate, joinDetails} from './format';
-import {describeRequirement, formatScoreVariants} from './requirementText';
+import {describeRequirement, formatScoreVariants, listExplainedConditions} from './requirementText';
+import {formatBold, formatBulletList, joinParagraphs} from './shareMessage';
 
 function listRequirementLines(course: Course, t: TFunction): string[] {
-  return listRequirements(course, null).map(requirement => {
+  return mergeAnyTwoRule(listRequirements(course, null)).map(requirement => {
     const {name, minimum, alternatives} = describeRequirement(requirement, t);
     const notes = requirement.kind === 'score' ? formatScoreVariants(course, t) : alternatives;
-    return [`• ${name}: ${minimum}`, ...notes].join('\n   ');
+    return [`${name}: ${minimum}`, ...notes].join('\n   ');
   });
 }
 
@@ -49,30 +51,33 @@ function formatCourse(
 ): string {
   const needsConfirmation =
     course.needsConfirmation || course.minAps === null || hasUnencodedRequirements(course);
-  const paragraphs = [
+  return joinParagraphs(
     [
-      // WhatsApp shows text between asterisks in bold.
-      `*${course.name}*`,
+      formatBold(course.name),
       institution.name,
       joinDetails(
         t(`catalogue.qualifications.${course.qualType}`),
         course.durationYears !== null && t('catalogue.years', {count: course.durationYears}),
-        course.conditions.includes('phasing_out') && t('catalogue.phasingOut'),
       ),
     ],
     [
-      `*${t('courses.requirements.title')}*`,
-      ...listRequirementLines(course, t),
-      course.entryRequirements,
-      t(needsConfirmation ? 'courses.share.confirm' : 'courses.requirements.noGuarantee'),
+      ...formatBulletList(t('courses.requirements.title'), [
+        ...listRequirementLines(course, t),
+        course.entryRequirements,
+      ]),
+      needsConfirmation && t('courses.share.confirm'),
+      t('courses.requirements.noGuarantee'),
     ],
+    formatBulletList(
+      t('courses.conditions.title'),
+      listExplainedConditions(course).map(condition => t(`courses.conditions.${condition}`)),
+    ),
     [
       formatDeadline(course, institution, today, t),
       getCourseUrl(course, institution),
       t('catalogue.source', {note: course.sourceNote}),
     ],
-  ];
-  return paragraphs.map(lines => lines.filter(Boolean).join('\n')).join('\n\n');
+  );
 }
 
 /** Takes no marks, so that the message cannot disclose them. */

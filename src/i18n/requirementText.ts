@@ -1,16 +1,30 @@
 // A requirement in parts, for the rows of Course detail and the cells of Compare.
 import type {TFunction} from 'i18next';
 
-import type {Course, SubjectCode, SubjectOption} from '../api/types';
+import type {Course, CourseCondition, SubjectCode, SubjectOption} from '../api/types';
+import type {DisplayRequirement} from '../domain/anyTwoRule';
 import {getAchievementLevel} from '../domain/aps';
-import type {Requirement, SubjectRequirement} from '../domain/eligibility';
+import type {SubjectRequirement} from '../domain/eligibility';
 import {isEnglish, isLanguage} from '../domain/subjects';
-import {formatScoreValue, formatSubjectGroup} from './admissionText';
+import {
+  formatLanguageLevel,
+  formatScaleName,
+  formatScoreValue,
+  formatSubjectGroup,
+  formatSubjectName,
+  listSubjectNames,
+} from './admissionText';
 import {formatList} from './format';
+import englishLabels from './locales/en/courses.json';
+
+/** The other conditions describe the subject groups, whose own rows explain them. */
+export type ExplainedCondition = CourseCondition & keyof typeof englishLabels.conditions;
 
 export interface RequirementText {
   /** "Wits APS", "Mathematics" or "Matric pass" */
   name: string;
+  /** The heading under which Compare lists a subject, such as "English" for either level. */
+  family?: string;
   /** "42", "Level 5" or "Bachelor's pass" */
   minimum: string;
   /** The user's value in the same form as `minimum`; null if it is unknown. */
@@ -24,24 +38,20 @@ function formatMinimum({minLevel, minPercent}: SubjectOption, t: TFunction): str
 }
 
 /** "English" at either level, "Another language" for any other language, or the subject's name. */
-export function formatSubjectFamily(subjectCode: SubjectCode, t: TFunction): string {
+function formatSubjectFamily(subjectCode: SubjectCode, t: TFunction): string {
   if (isEnglish(subjectCode)) {
     return t('admission.languages.ENG');
   }
-  return isLanguage(subjectCode) ? t('admission.anotherLanguage') : t(`subjects.${subjectCode}`);
+  return isLanguage(subjectCode)
+    ? t('admission.anotherLanguage')
+    : formatSubjectName(subjectCode, t);
 }
 
 function formatAlternatives(options: SubjectOption[], t: TFunction): string[] {
   const minimums = new Set(options.map(option => formatMinimum(option, t)));
   return Array.from(minimums, minimum => {
     const anyOf = options.filter(option => formatMinimum(option, t) === minimum);
-    const subjects = anyOf.some(option => isLanguage(option.subjectCode))
-      ? formatSubjectGroup({anyOf}, t)
-      : formatList(
-          anyOf.map(option => t(`subjects.${option.subjectCode}`)),
-          'or',
-          t,
-        );
+    const subjects = formatList(listSubjectNames(anyOf, t), 'or', t);
     return t('courses.requirements.alternative', {subjects, minimum});
   });
 }
@@ -51,13 +61,16 @@ function describeSubjectRequirement(
   t: TFunction,
 ): RequirementText {
   const minimum = formatMinimum(option, t);
-  const family = formatSubjectFamily(option.subjectCode, t);
+  const languageLevel = formatLanguageLevel(group, t);
+  const getFamily = ({subjectCode}: SubjectOption): string =>
+    languageLevel ?? formatSubjectFamily(subjectCode, t);
+  const family = getFamily(option);
   const namedOptions = group.anyOf.filter(
-    other =>
-      formatSubjectFamily(other.subjectCode, t) === family && formatMinimum(other, t) === minimum,
+    other => getFamily(other) === family && formatMinimum(other, t) === minimum,
   );
   return {
     name: formatSubjectGroup({anyOf: namedOptions}, t),
+    family,
     minimum,
     actual:
       mark &&
@@ -71,12 +84,15 @@ function describeSubjectRequirement(
   };
 }
 
-export function describeRequirement(requirement: Requirement, t: TFunction): RequirementText {
+export function describeRequirement(
+  requirement: DisplayRequirement,
+  t: TFunction,
+): RequirementText {
   switch (requirement.kind) {
     case 'score': {
       const {method, minimum, actual} = requirement;
       return {
-        name: t(`admission.scales.${method}`),
+        name: formatScaleName(method, t),
         minimum: formatScoreValue(method, minimum, t),
         actual: actual === null ? null : formatScoreValue(method, actual, t),
         alternatives: [],
@@ -84,6 +100,16 @@ export function describeRequirement(requirement: Requirement, t: TFunction): Req
     }
     case 'subject':
       return describeSubjectRequirement(requirement, t);
+    case 'anyTwo': {
+      const {group, option, metCount} = requirement;
+      const subjects = formatList(listSubjectNames(group.anyOf, t), 'or', t);
+      return {
+        name: t('courses.requirements.anyTwo', {subjects}),
+        minimum: formatMinimum(option, t),
+        actual: metCount === null ? null : t('admission.scoreOutOf', {score: metCount, maximum: 2}),
+        alternatives: [],
+      };
+    }
     case 'passType':
       return {
         name: t('courses.requirements.passType'),
@@ -107,5 +133,11 @@ export function formatScoreVariants(course: Course, t: TFunction): string[] {
           subject: t(`subjects.${subjectCode}`),
           minimum: formatScoreValue(course.scoringMethod, score, t),
         }),
+  );
+}
+
+export function listExplainedConditions({conditions}: Course): ExplainedCondition[] {
+  return conditions.filter(
+    (condition): condition is ExplainedCondition => condition in englishLabels.conditions,
   );
 }

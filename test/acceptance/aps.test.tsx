@@ -2,20 +2,15 @@ import {screen} from '@testing-library/react-native';
 
 import type {Course} from '../../src/api/types';
 import {buildCourse} from '../factories/catalogue';
-import {buildMarks, buildSubjectGroup} from '../factories/marks';
+import {
+  APS_27_PERCENTS,
+  buildMarks,
+  buildSubjectGroup,
+  DIPLOMA_PASS_PERCENTS,
+  MATHS_LITERACY_PERCENTS,
+} from '../factories/marks';
 import {enterMarks, openCalculator, saveMarks} from '../support/apsCalculator';
 import {enterText, pressButton} from '../support/userActions';
-
-const PERCENTS = {ZUL_HL: 78, ENG_FAL: 64, MATH_LIT: 72, HIST: 71, GEOG: 62, LIFE_SCI: 55, LO: 81};
-const DIPLOMA_PERCENTS = {
-  ZUL_HL: 45,
-  ENG_FAL: 72,
-  MATH_LIT: 80,
-  HIST: 70,
-  GEOG: 49,
-  LIFE_SCI: 45,
-  LO: 70,
-};
 
 async function calculateFor(course: Partial<Course>, percents: Parameters<typeof buildMarks>[0]) {
   await openCalculator({
@@ -30,22 +25,20 @@ const getCourseCard = () => screen.getByRole('button', {name: /^Bachelor of Arts
 it('check 2: shows an APS of 27 for 85, 72, 65, 55, 48 and 35 with Life Orientation at 90', async () => {
   await openCalculator();
 
-  await enterMarks(
-    buildMarks({ENG_HL: 85, AFR_FAL: 72, MATH: 65, PHYS_SCI: 55, GEOG: 48, HIST: 35, LO: 90}),
-  );
+  await enterMarks(buildMarks(APS_27_PERCENTS));
 
   expect(screen.getByText('Your APS is 27')).toBeVisible();
 });
 
 it('meets a Wits minimum of 37 with an APS of 32', async () => {
-  await calculateFor({scoringMethod: 'wits_aps', minAps: 37}, PERCENTS);
+  await calculateFor({scoringMethod: 'wits_aps', minAps: 37}, MATHS_LITERACY_PERCENTS);
 
   expect(screen.getByText('Your APS is 32')).toBeVisible();
   expect(getCourseCard()).toHaveTextContent(/Wits APS 37.*You qualify/);
 });
 
 it('does not qualify for a degree with enough points and a Diploma pass', async () => {
-  await calculateFor({minAps: 24}, DIPLOMA_PERCENTS);
+  await calculateFor({minAps: 24}, DIPLOMA_PASS_PERCENTS);
 
   expect(screen.getByText('Your APS is 28')).toBeVisible();
   expect(screen.getByText('Diploma pass')).toBeVisible();
@@ -53,7 +46,7 @@ it('does not qualify for a degree with enough points and a Diploma pass', async 
 });
 
 it('qualifies for that degree when a fourth subject reaches 50%', async () => {
-  await calculateFor({minAps: 24}, DIPLOMA_PERCENTS);
+  await calculateFor({minAps: 24}, DIPLOMA_PASS_PERCENTS);
 
   await pressButton('Edit marks');
   await enterText('Mark for Geography', '50');
@@ -69,7 +62,7 @@ it.each([{MATH_LIT: undefined, TECH_MATH: 82}, {MATH_LIT: 90}])(
   async mathematics => {
     await calculateFor(
       {requiredSubjects: [buildSubjectGroup({MATH: 4})]},
-      {...PERCENTS, ...mathematics},
+      {...MATHS_LITERACY_PERCENTS, ...mathematics},
     );
 
     // A course whose subject was not taken is in none of the result groups.
@@ -81,7 +74,10 @@ it.each([{MATH_LIT: undefined, TECH_MATH: 82}, {MATH_LIT: 90}])(
 );
 
 it('applies the First Additional minimum to English First Additional Language', async () => {
-  await calculateFor({requiredSubjects: [buildSubjectGroup({ENG_HL: 5, ENG_FAL: 6})]}, PERCENTS);
+  await calculateFor(
+    {requiredSubjects: [buildSubjectGroup({ENG_HL: 5, ENG_FAL: 6})]},
+    MATHS_LITERACY_PERCENTS,
+  );
 
   expect(getCourseCard()).toHaveTextContent(
     /Not qualified: English First Additional Language needs level 6/,

@@ -2,20 +2,12 @@ import {screen} from '@testing-library/react-native';
 
 import {setComparedCourseIds} from '../../src/store/compare';
 import {buildCourse} from '../factories/catalogue';
-import {buildMarks, buildSubjectGroup} from '../factories/marks';
+import {APS_27_PERCENTS, buildMarks, buildSubjectGroup} from '../factories/marks';
 import {renderCourseDetail, renderExplore} from '../support/exploreActions';
 import {pressButton} from '../support/userActions';
 
 it('check 3: an APS of 27 is short by 3 of a minimum of 30', async () => {
-  const marks = buildMarks({
-    ENG_HL: 85,
-    AFR_FAL: 72,
-    MATH: 65,
-    GEOG: 55,
-    HIST: 48,
-    ACC: 35,
-    LO: 90,
-  });
+  const marks = buildMarks(APS_27_PERCENTS);
 
   await renderCourseDetail({minAps: 30}, {marks});
 

@@ -4,9 +4,7 @@ import {
   getApsWarnings,
   parsePercent,
 } from '../../src/domain/aps';
-import {buildMarks} from '../factories/marks';
-
-const PERCENTS = {ENG_HL: 85, AFR_FAL: 72, MATH: 65, HIST: 55, GEOG: 48, ACC: 35, LO: 90};
+import {APS_27_PERCENTS, buildMarks} from '../factories/marks';
 
 describe('getAchievementLevel', () => {
   it.each([
@@ -25,17 +23,17 @@ describe('getAchievementLevel', () => {
 
 describe('calculateAps', () => {
   it('sums six levels without Life Orientation', () => {
-    expect(calculateAps(buildMarks(PERCENTS))).toMatchObject({total: 27, isComplete: true});
+    expect(calculateAps(buildMarks(APS_27_PERCENTS))).toMatchObject({total: 27, isComplete: true});
   });
 
   it('counts the best six of seven subjects', () => {
-    const aps = calculateAps(buildMarks({...PERCENTS, LO: undefined, IT: 60}));
+    const aps = calculateAps(buildMarks({...APS_27_PERCENTS, LO: undefined, IT: 60}));
 
     expect(aps.countedSubjectCodes).toEqual(['ENG_HL', 'AFR_FAL', 'MATH', 'IT', 'HIST', 'GEOG']);
   });
 
   it('is incomplete with five subjects and Life Orientation', () => {
-    expect(calculateAps(buildMarks({...PERCENTS, ACC: undefined}))).toMatchObject({
+    expect(calculateAps(buildMarks({...APS_27_PERCENTS, ACC: undefined}))).toMatchObject({
       total: 25,
       isComplete: false,
     });
@@ -47,10 +45,12 @@ describe('getApsWarnings', () => {
     [{}, []],
     [{LO: undefined}, ['missingLifeOrientation']],
     [{MATH: undefined}, ['missingMathematics']],
+    [{AFR_FAL: undefined, IT: 60}, ['missingSecondLanguage']],
+    [{ENG_HL: undefined, AFR_FAL: undefined, ZUL_HL: 60}, ['missingEnglish']],
     [{ENG_HL: undefined, ENG_FAL: 60}, ['missingHomeLanguage']],
     [{ENG_HL: undefined, ZUL_HL: 60}, ['missingEnglish']],
   ])('with the change %p returns %p', (change, expected) => {
-    expect(getApsWarnings(buildMarks({...PERCENTS, ...change}))).toEqual(expected);
+    expect(getApsWarnings(buildMarks({...APS_27_PERCENTS, ...change}))).toEqual(expected);
   });
 });
 

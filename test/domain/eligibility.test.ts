@@ -1,27 +1,19 @@
 import type {ScoringMethod} from '../../src/api/types';
 import {evaluateCourse, evaluateCourses, listRequirements} from '../../src/domain/eligibility';
 import {buildCourse} from '../factories/catalogue';
-import {buildMarks, buildSubjectGroup} from '../factories/marks';
-
-// APS 32 with a Bachelor's pass.
-const PERCENTS = {ZUL_HL: 78, ENG_FAL: 64, MATH_LIT: 72, HIST: 71, GEOG: 62, LIFE_SCI: 55, LO: 81};
-const MARKS = buildMarks(PERCENTS);
-// APS 28 with a Diploma pass.
-const DIPLOMA_PERCENTS = {
-  ZUL_HL: 45,
-  ENG_FAL: 72,
-  MATH_LIT: 80,
-  HIST: 70,
-  GEOG: 49,
-  LIFE_SCI: 45,
-  LO: 70,
-};
+import {
+  buildMarks,
+  buildSubjectGroup,
+  DIPLOMA_PASS_PERCENTS,
+  MATHS_LITERACY_MARKS,
+  MATHS_LITERACY_PERCENTS,
+} from '../factories/marks';
 
 describe('the score requirement', () => {
   it("is compared on the course's own scale", () => {
     const course = buildCourse({scoringMethod: 'wits_aps', minAps: 37});
 
-    expect(evaluateCourse(course, MARKS)).toEqual({
+    expect(evaluateCourse(course, MATHS_LITERACY_MARKS)).toEqual({
       status: 'qualified',
       score: 37,
       minimumScore: 37,
@@ -30,7 +22,7 @@ describe('the score requirement', () => {
   });
 
   it('reports the shortfall', () => {
-    expect(evaluateCourse(buildCourse({minAps: 35}), MARKS)).toMatchObject({
+    expect(evaluateCourse(buildCourse({minAps: 35}), MATHS_LITERACY_MARKS)).toMatchObject({
       status: 'notQualified',
       unmetRequirements: [
         {kind: 'score', method: 'standard_aps', minimum: 35, actual: 32, shortfall: 3},
@@ -41,13 +33,15 @@ describe('the score requirement', () => {
   it('is met exactly at a decimal minimum', () => {
     const course = buildCourse({scoringMethod: 'cput_method_1', minAps: 40.2});
 
-    expect(evaluateCourse(course, MARKS).status).toBe('qualified');
+    expect(evaluateCourse(course, MATHS_LITERACY_MARKS).status).toBe('qualified');
   });
 
   it('reports a decimal shortfall without floating-point error', () => {
     const course = buildCourse({scoringMethod: 'cput_method_1', minAps: 40.3});
 
-    expect(evaluateCourse(course, MARKS).unmetRequirements).toMatchObject([{shortfall: 0.1}]);
+    expect(evaluateCourse(course, MATHS_LITERACY_MARKS).unmetRequirements).toMatchObject([
+      {shortfall: 0.1},
+    ]);
   });
 
   it.each([
@@ -60,7 +54,7 @@ describe('the score requirement', () => {
       minApsWithTechnicalMaths: 31,
       minApsWithMathsLiteracy: 33,
     });
-    const marks = buildMarks({...PERCENTS, MATH_LIT: undefined, [subjectCode]: 72});
+    const marks = buildMarks({...MATHS_LITERACY_PERCENTS, MATH_LIT: undefined, [subjectCode]: 72});
 
     expect(evaluateCourse(course, marks).minimumScore).toBe(expected);
   });
@@ -72,7 +66,9 @@ describe('a subject requirement', () => {
     change => {
       const course = buildCourse({requiredSubjects: [buildSubjectGroup({MATH: 4})]});
 
-      expect(evaluateCourse(course, buildMarks({...PERCENTS, ...change}))).toMatchObject({
+      expect(
+        evaluateCourse(course, buildMarks({...MATHS_LITERACY_PERCENTS, ...change})),
+      ).toMatchObject({
         status: 'notQualified',
         unmetRequirements: [{kind: 'subject', option: {subjectCode: 'MATH'}, mark: null}],
       });
@@ -82,7 +78,7 @@ describe('a subject requirement', () => {
   it('names the option that the learner takes', () => {
     const course = buildCourse({requiredSubjects: [buildSubjectGroup({ENG_HL: 5, ENG_FAL: 6})]});
 
-    expect(evaluateCourse(course, MARKS)).toMatchObject({
+    expect(evaluateCourse(course, MATHS_LITERACY_MARKS)).toMatchObject({
       status: 'notQualified',
       unmetRequirements: [{option: {subjectCode: 'ENG_FAL', minLevel: 6}, mark: {percent: 64}}],
     });
@@ -91,7 +87,7 @@ describe('a subject requirement', () => {
   it('names the closest of several unmet options', () => {
     const course = buildCourse({requiredSubjects: [buildSubjectGroup({HIST: 7, LIFE_SCI: 5})]});
 
-    expect(evaluateCourse(course, MARKS).unmetRequirements).toMatchObject([
+    expect(evaluateCourse(course, MATHS_LITERACY_MARKS).unmetRequirements).toMatchObject([
       {option: {subjectCode: 'LIFE_SCI'}},
     ]);
   });
@@ -99,7 +95,7 @@ describe('a subject requirement', () => {
   it('is met by any one option', () => {
     const course = buildCourse({requiredSubjects: [buildSubjectGroup({GEOG: 6, HIST: 6})]});
 
-    expect(evaluateCourse(course, MARKS).status).toBe('qualified');
+    expect(evaluateCourse(course, MATHS_LITERACY_MARKS).status).toBe('qualified');
   });
 
   it.each([
@@ -110,13 +106,13 @@ describe('a subject requirement', () => {
       requiredSubjects: [{anyOf: [{subjectCode: 'ENG_FAL', minLevel: 5, minPercent}]}],
     });
 
-    expect(evaluateCourse(course, MARKS).status).toBe(expected);
+    expect(evaluateCourse(course, MATHS_LITERACY_MARKS).status).toBe(expected);
   });
 
   it.each(['cut_points', 'rhodes_points'] as const)(
     'for Life Orientation at 50 is implied by %s',
     scoringMethod => {
-      const marks = buildMarks({...PERCENTS, LO: 49});
+      const marks = buildMarks({...MATHS_LITERACY_PERCENTS, LO: 49});
 
       expect(evaluateCourse(buildCourse({scoringMethod}), marks).unmetRequirements).toMatchObject([
         {option: {subjectCode: 'LO', minLevel: 4}},
@@ -131,14 +127,16 @@ describe('a subject requirement', () => {
     });
 
     expect(
-      evaluateCourse(course, buildMarks({...PERCENTS, LO: 49})).unmetRequirements,
+      evaluateCourse(course, buildMarks({...MATHS_LITERACY_PERCENTS, LO: 49})).unmetRequirements,
     ).toHaveLength(1);
   });
 });
 
 describe('the pass type requirement', () => {
   it('rejects a Diploma pass for a degree', () => {
-    expect(evaluateCourse(buildCourse({minAps: 24}), buildMarks(DIPLOMA_PERCENTS))).toMatchObject({
+    expect(
+      evaluateCourse(buildCourse({minAps: 24}), buildMarks(DIPLOMA_PASS_PERCENTS)),
+    ).toMatchObject({
       status: 'notQualified',
       score: 28,
       unmetRequirements: [{kind: 'passType', required: 'bachelor', actual: 'diploma'}],
@@ -146,7 +144,7 @@ describe('the pass type requirement', () => {
   });
 
   it('is met for a degree once a fourth subject reaches 50', () => {
-    const marks = buildMarks({...DIPLOMA_PERCENTS, GEOG: 50});
+    const marks = buildMarks({...DIPLOMA_PASS_PERCENTS, GEOG: 50});
 
     expect(evaluateCourse(buildCourse({minAps: 24}), marks)).toMatchObject({
       status: 'qualified',
@@ -157,9 +155,9 @@ describe('the pass type requirement', () => {
   it.each(['diploma', 'higherCertificate'] as const)(
     'accepts a Diploma pass for a %s',
     qualType => {
-      expect(evaluateCourse(buildCourse({qualType}), buildMarks(DIPLOMA_PERCENTS)).status).toBe(
-        'qualified',
-      );
+      expect(
+        evaluateCourse(buildCourse({qualType}), buildMarks(DIPLOMA_PASS_PERCENTS)).status,
+      ).toBe('qualified');
     },
   );
 });
@@ -168,7 +166,7 @@ describe('the status checkInstitution', () => {
   it('names an unmet subject when the course has no minAps', () => {
     const course = buildCourse({minAps: null, requiredSubjects: [buildSubjectGroup({MATH: 5})]});
 
-    expect(evaluateCourse(course, MARKS)).toMatchObject({
+    expect(evaluateCourse(course, MATHS_LITERACY_MARKS)).toMatchObject({
       status: 'checkInstitution',
       unmetRequirements: [{kind: 'subject'}],
     });
@@ -179,7 +177,7 @@ describe('the status checkInstitution', () => {
     method => {
       const course = buildCourse({scoringMethod: method as ScoringMethod});
 
-      expect(evaluateCourse(course, MARKS)).toMatchObject({
+      expect(evaluateCourse(course, MATHS_LITERACY_MARKS)).toMatchObject({
         status: 'checkInstitution',
         score: null,
         unmetRequirements: [],
@@ -190,33 +188,35 @@ describe('the status checkInstitution', () => {
   it.each(['unnamed_subject_minimums', 'unlisted_condition'] as const)(
     'replaces qualified under the condition %s',
     condition => {
-      expect(evaluateCourse(buildCourse({conditions: [condition]}), MARKS).status).toBe(
-        'checkInstitution',
-      );
+      expect(
+        evaluateCourse(buildCourse({conditions: [condition]}), MATHS_LITERACY_MARKS).status,
+      ).toBe('checkInstitution');
     },
   );
 
   it('does not replace notQualified under an unencoded condition', () => {
     const course = buildCourse({minAps: 33, conditions: ['unlisted_condition']});
 
-    expect(evaluateCourse(course, MARKS).status).toBe('notQualified');
+    expect(evaluateCourse(course, MATHS_LITERACY_MARKS).status).toBe('notQualified');
   });
 
   it('does not apply to a selection step', () => {
-    expect(evaluateCourse(buildCourse({conditions: ['selection_step']}), MARKS).status).toBe(
-      'qualified',
-    );
+    expect(
+      evaluateCourse(buildCourse({conditions: ['selection_step']}), MATHS_LITERACY_MARKS).status,
+    ).toBe('qualified');
   });
 
   it.each(['postgraduate', 'mba'] as const)(
     'applies to a %s course that has a minAps',
     qualType => {
-      expect(evaluateCourse(buildCourse({qualType}), MARKS).status).toBe('checkInstitution');
+      expect(evaluateCourse(buildCourse({qualType}), MATHS_LITERACY_MARKS).status).toBe(
+        'checkInstitution',
+      );
     },
   );
 
   it('applies to incomplete marks that reach the minimum', () => {
-    const marks = buildMarks({...PERCENTS, LIFE_SCI: undefined});
+    const marks = buildMarks({...MATHS_LITERACY_PERCENTS, LIFE_SCI: undefined});
 
     expect(evaluateCourse(buildCourse({minAps: 24}), marks).status).toBe('checkInstitution');
   });
@@ -229,7 +229,7 @@ describe('evaluateCourses', () => {
       buildCourse({minAps: 37, scoringMethod: 'wits_aps'}),
     ];
 
-    const eligibilityByCourseId = evaluateCourses(courses, MARKS);
+    const eligibilityByCourseId = evaluateCourses(courses, MATHS_LITERACY_MARKS);
 
     expect(courses.map(course => eligibilityByCourseId.get(course.id)?.status)).toEqual([
       'notQualified',
@@ -244,7 +244,7 @@ describe('listRequirements', () => {
   });
 
   it('lists met and unmet requirements', () => {
-    expect(listRequirements(course, MARKS)).toMatchObject([
+    expect(listRequirements(course, MATHS_LITERACY_MARKS)).toMatchObject([
       {kind: 'score', isMet: true, shortfall: 0},
       {kind: 'subject', isMet: true},
       {kind: 'subject', isMet: false},

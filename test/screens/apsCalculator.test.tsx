@@ -3,7 +3,7 @@ import {Provider} from 'react-redux';
 
 import {saveApsResult, saveLatestMarks} from '../../src/store/apsResults';
 import {buildCourse, buildInstitution} from '../factories/catalogue';
-import {buildMarks} from '../factories/marks';
+import {TYPICAL_MARKS} from '../factories/marks';
 import {openCalculator, saveMarks} from '../support/apsCalculator';
 import {restartApp} from '../support/renderApp';
 import {pickSubject} from '../support/subjectPicker';
@@ -24,15 +24,7 @@ jest.mock('../../src/screens/aps/PercentInput', () => {
 });
 
 /** APS 31. */
-const marks = buildMarks({
-  ZUL_HL: 74,
-  ENG_FAL: 71,
-  MATH: 68,
-  PHYS_SCI: 62,
-  LIFE_SCI: 67,
-  GEOG: 59,
-  LO: 82,
-});
+const marks = TYPICAL_MARKS;
 const MATHEMATICS = 'Mark for Mathematics';
 
 describe('input', () => {
@@ -126,7 +118,7 @@ describe('live result', () => {
 
   it.each([
     ['Subject 2', /^Add English/],
-    ['Subject 7', /^Add Life Orientation/],
+    ['Subject 7', /^Add Life Orientation.*can't meet them until you enter it/],
   ])('warns when the compulsory %s is replaced', async (fieldLabel, warning) => {
     await openCalculator({marks});
 

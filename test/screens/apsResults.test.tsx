@@ -8,20 +8,10 @@ import {
   buildResource,
   DEFAULT_INSTITUTION,
 } from '../factories/catalogue';
-import {buildMarks, buildSubjectGroup} from '../factories/marks';
+import {buildSubjectGroup, TYPICAL_MARKS} from '../factories/marks';
 import {renderApp} from '../support/renderApp';
 import {enterText, pressButton, selectOption} from '../support/userActions';
 
-/** APS 31. */
-const marks = buildMarks({
-  ZUL_HL: 74,
-  ENG_FAL: 71,
-  MATH: 68,
-  PHYS_SCI: 62,
-  HIST: 61,
-  GEOG: 55,
-  LO: 82,
-});
 const coastUniversity = buildInstitution({name: 'Coast University', province: 'Western Cape'});
 const noApsCourse = buildCourse({name: 'Course in Welding', qualType: 'nc_v', minAps: null});
 const COURSES = [
@@ -42,7 +32,7 @@ const COURSES = [
 async function openResults(courses: Course[] = COURSES) {
   const resources = [buildResource({id: GUIDE_IDS.upgradingMatric, title: 'Upgrade your matric'})];
   const institutions = [DEFAULT_INSTITUTION, coastUniversity];
-  await renderApp({marks, catalogue: {courses, institutions, resources}});
+  await renderApp({marks: TYPICAL_MARKS, catalogue: {courses, institutions, resources}});
   await pressButton(/Your APS is 31/);
 }
 

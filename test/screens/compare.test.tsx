@@ -3,21 +3,12 @@ import {screen} from '@testing-library/react-native';
 import type {Course} from '../../src/api/types';
 import {setComparedCourseIds} from '../../src/store/compare';
 import {buildCourse} from '../factories/catalogue';
-import {buildMarks, buildSubjectGroup} from '../factories/marks';
+import {buildSubjectGroup, MATHS_LITERACY_MARKS} from '../factories/marks';
 import {renderCourseDetail, renderExplore} from '../support/exploreActions';
 import {restartApp} from '../support/renderApp';
 import {openTab, pressButton} from '../support/userActions';
 
-// APS 32, Wits APS 37.
-const marks = buildMarks({
-  ZUL_HL: 78,
-  ENG_FAL: 64,
-  MATH_LIT: 72,
-  HIST: 71,
-  GEOG: 62,
-  LIFE_SCI: 55,
-  LO: 81,
-});
+const marks = MATHS_LITERACY_MARKS;
 const BOTANY = buildCourse({
   name: 'Botany',
   minAps: 30,
@@ -64,6 +55,52 @@ it('puts English in one row, whether or not its two levels share a minimum', asy
 
   expect(screen.getAllByRole('heading', {name: /^English/})).toHaveLength(1);
   expect(screen.queryByText('Not needed')).not.toBeOnTheScreen();
+});
+
+it('shows both minimums of a subject that two groups name', async () => {
+  const requiredSubjects = [
+    buildSubjectGroup({LIFE_SCI: 4}),
+    buildSubjectGroup({LIFE_SCI: 5, ACC: 5}),
+  ];
+
+  await renderCompare([{...BOTANY, requiredSubjects}]);
+
+  expect(screen.getByLabelText(/^Level 4, Botany/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^And Level 5, Or Accounting: Level 5, Not met/)).toBeOnTheScreen();
+});
+
+it('shows a two-of-three rule as one row', async () => {
+  const requiredSubjects = [
+    {HIST: 4, ACC: 4},
+    {HIST: 4, ECON: 4},
+    {ACC: 4, ECON: 4},
+  ].map(buildSubjectGroup);
+
+  await renderCompare([{...BOTANY, requiredSubjects}]);
+
+  expect(
+    screen.getByText('Any two of History, Accounting or Economics · You: 1 of 2'),
+  ).toBeOnTheScreen();
+});
+
+it('asks for confirmation beside the result of an unconfirmed course', async () => {
+  await renderCompare([buildCourse({needsConfirmation: true})]);
+
+  expect(screen.getByLabelText(/^You qualify, Confirm with the institution/)).toBeOnTheScreen();
+});
+
+it('shows which course needs the NBTs', async () => {
+  await renderCompare([BOTANY, {...GEOLOGY, conditions: ['nbt']}]);
+
+  expect(screen.getByLabelText(/^NBTs needed, Geology/)).toBeOnTheScreen();
+});
+
+it('opens the tracker form for the course of a column', async () => {
+  await renderCompare([BOTANY]);
+
+  await pressButton('Track');
+
+  expect(await screen.findByDisplayValue(/Botany/)).toBeOnTheScreen();
 });
 
 it('removes a course, with undo', async () => {

@@ -1,23 +1,20 @@
 import {screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
-import type {Course, Institution} from '../../src/api/types';
+import type {
+  Course,
+  CourseCondition,
+  Institution,
+  ScoringMethod,
+  SubjectCode,
+} from '../../src/api/types';
 import {buildBursary, buildCareer, buildCourse, DEFAULT_INSTITUTION} from '../factories/catalogue';
-import {buildMarks, buildSubjectGroup} from '../factories/marks';
+import {buildSubjectGroup, MATHS_LITERACY_MARKS} from '../factories/marks';
 import {renderCourseDetail, renderExplore} from '../support/exploreActions';
 import type {RenderOptions} from '../support/renderApp';
 import {enterText, pressButton, selectOption} from '../support/userActions';
 
-// APS 32, Wits APS 37.
-const marks = buildMarks({
-  ZUL_HL: 78,
-  ENG_FAL: 64,
-  MATH_LIT: 72,
-  HIST: 71,
-  GEOG: 62,
-  LIFE_SCI: 55,
-  LO: 81,
-});
+const marks = MATHS_LITERACY_MARKS;
 
 function buildInstitutionCatalogue(overrides: Partial<Institution>) {
   return {institutions: [{...DEFAULT_INSTITUTION, ...overrides}]};
@@ -66,11 +63,43 @@ describe('course requirements', () => {
     [{minAps: null}, /no minimum score/],
     [{scoringMethod: 'wits_composite_index'}, /needs more than school marks/],
     [{conditions: ['unlisted_condition']}, /has other rules/],
+    [{conditions: ['new_condition' as CourseCondition]}, /has other rules/],
+    [{scoringMethod: 'new_method' as ScoringMethod}, /Update the app/],
   ])('explains "Check institution" for %j', async (course, expectedReason) => {
     await renderCourseDetail(course, {marks});
 
     expect(screen.getByRole('heading', {name: 'Check institution'})).toBeOnTheScreen();
     expect(screen.getByText(expectedReason)).toBeOnTheScreen();
+  });
+
+  it('shows no code for a subject that this release does not know', async () => {
+    const requiredSubjects = [{anyOf: [{subjectCode: 'ROBOTICS' as SubjectCode, minLevel: 4}]}];
+
+    await renderCourseDetail({requiredSubjects}, {marks});
+
+    expect(screen.getByText('Not qualified: A new subject needs level 4')).toBeOnTheScreen();
+    expect(screen.queryByText(/ROBOTICS/)).not.toBeOnTheScreen();
+  });
+
+  it('states an unmet two-of-three rule once', async () => {
+    const requiredSubjects = [
+      {MATH: 4, ACC: 4},
+      {MATH: 4, ECON: 4},
+      {ACC: 4, ECON: 4},
+    ].map(buildSubjectGroup);
+
+    await renderCourseDetail({requiredSubjects}, {marks});
+
+    expect(
+      screen.getByText('Not qualified: needs 50% in two of Mathematics, Accounting or Economics'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('Any two of Mathematics, Accounting or Economics')).toBeOnTheScreen();
+  });
+
+  it('asks for confirmation in the requirements and in the source note', async () => {
+    await renderCourseDetail({needsConfirmation: true}, {marks});
+
+    expect(screen.getAllByText('Confirm with the institution')).toHaveLength(2);
   });
 
   it('asks for the remaining subjects when the saved result is incomplete', async () => {
@@ -159,6 +188,16 @@ describe('course applications', () => {
       'Shared from Tsela',
     ]);
   });
+});
+
+it("asks for confirmation only on an unconfirmed course's card", async () => {
+  const courses = [buildCourse({name: 'Botany', needsConfirmation: true}), buildCourse()];
+
+  await renderExplore({marks, catalogue: {courses}});
+
+  expect(screen.getByRole('button', {name: 'Confirm with the institution'})).toHaveTextContent(
+    /Botany/,
+  );
 });
 
 it('links a course to its careers, and to the bursaries of its field and level', async () => {

@@ -7,7 +7,7 @@ import {
   buildResource,
   DEFAULT_INSTITUTION,
 } from '../factories/catalogue';
-import {buildMarks} from '../factories/marks';
+import {APS_30_MARKS} from '../factories/marks';
 import {renderExplore} from '../support/exploreActions';
 import {
   enterText,
@@ -34,15 +34,6 @@ jest.mock('../../src/components/SummaryCard', () => {
   };
 });
 
-const APS_30_MARKS = buildMarks({
-  ENG_HL: 65,
-  AFR_FAL: 65,
-  MATH: 65,
-  GEOG: 65,
-  HIST: 65,
-  ACC: 65,
-  LO: 65,
-});
 const COLLEGE = buildInstitution({name: 'Reef College', type: 'tvet', province: 'Gauteng'});
 const GEOLOGY = buildCourse({name: 'Geology', minAps: 30});
 const catalogue = {

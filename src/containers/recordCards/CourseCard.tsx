@@ -74,7 +74,9 @@ export const CourseCard = memo(({course, children}: CourseCardProps): ReactNode 
           {facts.map(fact => fact && <IconLabel key={fact.icon} {...fact} />)}
         </View>
       )}
-      {eligibility && <EligibilityBadge eligibility={eligibility} />}
+      {eligibility && (
+        <EligibilityBadge eligibility={eligibility} needsConfirmation={course.needsConfirmation} />
+      )}
       {children}
     </SummaryCard>
   );

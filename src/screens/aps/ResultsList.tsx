@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import type {Course} from '../../api/types';
 import {AppText} from '../../components/AppText';
 import {CardList} from '../../components/CardList';
+import {CatalogueFilterChips, type FilterName} from '../../containers/CatalogueFilterChips';
 import {CourseCard} from '../../containers/recordCards/CourseCard';
 import {ResultsSummary} from '../../containers/ResultsSummary';
 import type {Catalogue} from '../../domain/catalogue';
@@ -25,9 +26,11 @@ import {useCatalogueRefreshControl} from '../../hooks/useCatalogueRefreshControl
 import {layout} from '../../theme';
 import {EmptyGroup} from './EmptyGroup';
 import {GroupSelector} from './GroupSelector';
-import {ResultFilters} from './ResultFilters';
+import {OrderChip} from './OrderChip';
 import {ResultsOverview} from './ResultsOverview';
 import {useImprovements} from './useImprovements';
+
+const FILTER_NAMES: FilterName[] = ['field', 'province', 'institutionId', 'qualType'];
 
 interface ResultsListProps {
   catalogue: Catalogue;
@@ -104,14 +107,13 @@ export const ResultsList = memo((props: ResultsListProps): ReactNode => {
           <GroupSelector groups={groups} value={groupName} onChange={setSelectedName} />
           <View style={layout.tightStack}>
             <AppText tone="neutral">{t(`aps.groups.${groupName}.description`)}</AppText>
-            <ResultFilters
-              institutions={catalogue.institutions}
+            <CatalogueFilterChips
+              names={FILTER_NAMES}
               courses={allGroups[groupName]}
               filters={filters}
-              order={groupName === 'qualified' ? order : null}
-              onChangeFilters={setFilters}
-              onChangeOrder={setOrder}
-            />
+              onChange={setFilters}>
+              {groupName === 'qualified' && <OrderChip order={order} onChange={setOrder} />}
+            </CatalogueFilterChips>
             <ResultsSummary
               countText={t('catalogue.courseCount', {count: groups[groupName].length})}
             />

@@ -1,4 +1,4 @@
-import {Fragment, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View, type ViewProps} from 'react-native';
 
@@ -6,14 +6,13 @@ import type {Course} from '../../api/types';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {IconButton} from '../../components/IconButton';
-import {IconLabel} from '../../components/IconLabel';
 import {Monogram} from '../../components/Monogram';
-import {Pill} from '../../components/Pill';
 import {Touchable} from '../../components/Touchable';
 import {TrackButton} from '../../containers/TrackButton';
 import {useOpenRecord} from '../../hooks/useOpenRecord';
 import {layout, spacing, useTheme} from '../../theme';
-import type {ComparisonCell, ComparisonColumn, ComparisonRow} from './comparisonRows';
+import {CellValue} from './CellValue';
+import type {ComparisonColumn, ComparisonRow} from './comparisonRows';
 
 // Three columns fit a 320-point screen; with larger text the table scrolls sideways.
 const MIN_COLUMN_WIDTH = 100;
@@ -29,7 +28,7 @@ function TableCell({columnIndex, style, ...props}: ViewProps & {columnIndex: num
   return (
     <View
       {...props}
-      style={[styles.cell, columnIndex > 0 && styles.divided, {borderColor}, style]}
+      style={[layout.fill, columnIndex > 0 && styles.divided, {borderColor}, style]}
     />
   );
 }
@@ -68,53 +67,36 @@ function ColumnHeader({
   );
 }
 
-function ValueCell({
-  cell,
-  column,
-  columnIndex,
-}: {
-  cell: ComparisonCell;
-  column: ComparisonColumn;
-  columnIndex: number;
-}): ReactNode {
+function TableRow({row, columns}: {row: ComparisonRow; columns: ComparisonColumn[]}): ReactNode {
   const {t} = useTranslation();
   const {tones} = useTheme();
-  const {text, notes = [], isUnmet, pillTone} = cell;
-  const unmetLabel = t('courses.requirements.unmet');
-  // A screen reader has no column headers, so each cell names its course.
-  const columnLabel = t('compare.open', {
-    course: column.course.name,
-    institution: column.institution.name,
-  });
   return (
-    <TableCell
-      accessible
-      role="group"
-      aria-label={[text, ...notes, isUnmet && unmetLabel, columnLabel].filter(Boolean).join(', ')}
-      columnIndex={columnIndex}
-      style={[styles.value, isUnmet && {backgroundColor: tones.warning.container}]}>
-      {pillTone ? (
-        <View style={layout.tightRow}>
-          <Pill tone={pillTone} label={text} />
-        </View>
-      ) : (
-        <AppText variant={isUnmet ? 'bodyStrong' : 'body'} tone={isUnmet ? 'warning' : undefined}>
-          {text}
-        </AppText>
-      )}
-      {notes.map(note => (
-        <AppText key={note} variant="caption" tone={isUnmet ? 'warning' : 'neutral'}>
-          {note}
-        </AppText>
-      ))}
-      {isUnmet && <IconLabel icon="alert-circle" tone="warning" label={unmetLabel} />}
-    </TableCell>
+    <>
+      <AppText
+        role="heading"
+        variant="captionStrong"
+        tone="neutral"
+        style={[styles.label, {backgroundColor: tones.neutral.container}]}>
+        {row.label}
+      </AppText>
+      <View style={styles.row}>
+        {columns.map((column, columnIndex) => {
+          const cell = row.cells[columnIndex];
+          const values = cell?.length ? cell : [{text: t('compare.notListed')}];
+          return (
+            <TableCell key={column.course.id} columnIndex={columnIndex}>
+              {values.map((value, index) => (
+                <CellValue key={index} value={value} column={column} />
+              ))}
+            </TableCell>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
 export function ComparisonTable({columns, rows, onRemove}: ComparisonTableProps): ReactNode {
-  const {t} = useTranslation();
-  const {tones} = useTheme();
   const {width: windowWidth, fontScale} = useWindowDimensions();
   const width = Math.max(
     windowWidth - 2 * spacing.lg,
@@ -125,35 +107,17 @@ export function ComparisonTable({columns, rows, onRemove}: ComparisonTableProps)
       <Card style={[styles.table, {width}]}>
         <View style={styles.row}>
           {columns.map((column, index) => (
-            <TableCell key={column.course.id} columnIndex={index}>
+            <TableCell key={column.course.id} columnIndex={index} style={styles.padded}>
               <ColumnHeader {...column} onRemove={() => onRemove(column.course)} />
             </TableCell>
           ))}
         </View>
-        {rows.map(({label, cells}) => (
-          <Fragment key={label}>
-            <AppText
-              role="heading"
-              variant="captionStrong"
-              tone="neutral"
-              style={[styles.label, {backgroundColor: tones.neutral.container}]}>
-              {label}
-            </AppText>
-            <View style={styles.row}>
-              {columns.map((column, index) => (
-                <ValueCell
-                  key={column.course.id}
-                  cell={cells[index] ?? {text: t('compare.notListed')}}
-                  column={column}
-                  columnIndex={index}
-                />
-              ))}
-            </View>
-          </Fragment>
+        {rows.map(row => (
+          <TableRow key={row.label} row={row} columns={columns} />
         ))}
         <View style={styles.row}>
           {columns.map(({course}, index) => (
-            <TableCell key={course.id} columnIndex={index}>
+            <TableCell key={course.id} columnIndex={index} style={styles.padded}>
               <TrackButton kind="course" refId={course.id} isCompact style={styles.trackButton} />
             </TableCell>
           ))}
@@ -169,9 +133,8 @@ const styles = StyleSheet.create({
   table: {padding: 0, gap: 0, overflow: 'hidden'},
   row: {flexDirection: 'row'},
   label: {paddingHorizontal: spacing.sm, paddingVertical: 6},
-  cell: {flex: 1, padding: spacing.sm},
+  padded: {padding: spacing.sm},
   divided: {borderLeftWidth: 1},
-  value: {gap: 2},
   removeButton: {position: 'absolute', top: 0, right: 0},
-  trackButton: {flexGrow: 1, gap: 0, paddingHorizontal: spacing.xs},
+  trackButton: {flexGrow: 1, paddingHorizontal: spacing.xs},
 });

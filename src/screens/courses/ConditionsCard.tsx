@@ -2,18 +2,15 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import type {CourseCondition} from '../../api/types';
+import type {Course} from '../../api/types';
 import {AppText} from '../../components/AppText';
 import {IconTile} from '../../components/IconTile';
 import {TitledCard} from '../../components/TitledCard';
+import {listExplainedConditions, type ExplainedCondition} from '../../i18n/requirementText';
 import {layout} from '../../theme';
 import type {Appearance} from '../../theme/appearance';
 
-// The "Another language" requirement row already says what `any_language_group` means.
-type ExplainedCondition = Exclude<CourseCondition, 'any_language_group'>;
-
 const CONDITION_APPEARANCE: Record<ExplainedCondition, Appearance> = {
-  n_of_m: {icon: 'format-list-checks', tone: 'info'},
   conditional_route: {icon: 'sign-direction', tone: 'info'},
   unnamed_subject_minimums: {icon: 'book-alert-outline', tone: 'warning'},
   unlisted_condition: {icon: 'file-search-outline', tone: 'warning'},
@@ -24,17 +21,15 @@ const CONDITION_APPEARANCE: Record<ExplainedCondition, Appearance> = {
   phasing_out: {icon: 'alert-outline', tone: 'warning'},
 };
 
-export function ConditionsCard({conditions}: {conditions: CourseCondition[]}): ReactNode {
+export function ConditionsCard({course}: {course: Course}): ReactNode {
   const {t} = useTranslation();
-  const explainedConditions = conditions.filter(
-    (condition): condition is ExplainedCondition => condition in CONDITION_APPEARANCE,
-  );
-  if (explainedConditions.length === 0) {
+  const conditions = listExplainedConditions(course);
+  if (conditions.length === 0) {
     return null;
   }
   return (
     <TitledCard title={t('courses.conditions.title')}>
-      {explainedConditions.map(condition => (
+      {conditions.map(condition => (
         <View key={condition} style={layout.row}>
           <IconTile {...CONDITION_APPEARANCE[condition]} size={32} />
           <AppText style={layout.fill}>{t(`courses.conditions.${condition}`)}</AppText>

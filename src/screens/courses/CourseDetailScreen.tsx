@@ -75,7 +75,7 @@ function CourseDetail({course, catalogue}: {course: Course; catalogue: Catalogue
         </DetailHeader>
         <CourseFacts course={course} />
         <RequirementsCard course={course} />
-        <ConditionsCard conditions={course.conditions} />
+        <ConditionsCard course={course} />
         <ApplicationWindowCard window={window} today={sastDate}>
           {window.closesOn !== null && mayCloseEarlier(course) && (
             <Notice

@@ -6,7 +6,7 @@ import type {Course} from '../../api/types';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {useEligibility} from '../../hooks/useEligibility';
-import {formatScoreValue} from '../../i18n/admissionText';
+import {formatScaleName, formatScoreValue} from '../../i18n/admissionText';
 import {layout, spacing} from '../../theme';
 
 function FactTile({label, value}: {label: string; value: string}): ReactNode {
@@ -40,7 +40,7 @@ export function CourseFacts({course}: {course: Course}): ReactNode {
       )}
       {minimumScore !== null && (
         <FactTile
-          label={t('courses.facts.minimumScore', {scale: t(`admission.scales.${scoringMethod}`)})}
+          label={t('courses.facts.minimumScore', {scale: formatScaleName(scoringMethod, t)})}
           value={formatScoreValue(scoringMethod, minimumScore, t)}
         />
       )}

@@ -83,6 +83,7 @@ export function CourseListScreen({route}: RootScreenProps<'CourseList'>): ReactN
               <View style={layout.tightStack}>
                 <CatalogueFilterChips
                   names={listFilterNames(listedCourses)}
+                  courses={listedCourses}
                   filters={filters}
                   onChange={setFilters}
                 />

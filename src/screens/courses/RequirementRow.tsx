@@ -4,12 +4,12 @@ import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
-import type {CheckedRequirement} from '../../domain/eligibility';
+import type {DisplayRequirement} from '../../domain/anyTwoRule';
 import {describeRequirement} from '../../i18n/requirementText';
 import {layout, typography, type Tone} from '../../theme';
 
 interface RequirementRowProps {
-  requirement: CheckedRequirement;
+  requirement: DisplayRequirement;
   /** Further lines under the minimum. */
   notes: string[];
 }

@@ -6,14 +6,16 @@ import {StyleSheet, View} from 'react-native';
 import type {Course} from '../../api/types';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
-import {EligibilityBadge} from '../../components/EligibilityBadge';
+import {ConfirmationLabel, EligibilityBadge} from '../../components/EligibilityBadge';
 import {Notice} from '../../components/Notice';
 import {MarksPrompt} from '../../containers/MarksPrompt';
+import {isKnownScoringMethod} from '../../domain/admissionScore';
+import {mergeAnyTwoRule} from '../../domain/anyTwoRule';
 import {listRequirements, type Eligibility} from '../../domain/eligibility';
 import {findMinimumMarkIncreases} from '../../domain/markIncreases';
 import type {Mark} from '../../domain/subjects';
 import {useEligibility} from '../../hooks/useEligibility';
-import {formatUnmetRequirement} from '../../i18n/admissionText';
+import {formatSubjectName, formatUnmetRequirement} from '../../i18n/admissionText';
 import {formatScoreVariants} from '../../i18n/requirementText';
 import {selectEligibilityMarks} from '../../store/apsResults';
 import {useAppSelector} from '../../store/hooks';
@@ -31,7 +33,7 @@ function getEdgeColor({status, unmetRequirements}: Eligibility, {colors, tones}:
 
 /** Returns the badge as one heading, or null when it has several parts. */
 function formatBadgeHeading({status, unmetRequirements}: Eligibility, t: TFunction): string | null {
-  const [firstUnmet, ...otherUnmet] = unmetRequirements;
+  const [firstUnmet, ...otherUnmet] = mergeAnyTwoRule(unmetRequirements);
   if (firstUnmet === undefined) {
     return t(
       status === 'qualified' ? 'admission.badge.qualified' : 'admission.badge.checkInstitution',
@@ -42,12 +44,15 @@ function formatBadgeHeading({status, unmetRequirements}: Eligibility, t: TFuncti
     : null;
 }
 
-function formatCheckReason({score, minimumScore}: Eligibility, t: TFunction): string {
+function formatCheckReason(course: Course, {score}: Eligibility, t: TFunction): string {
+  if (!isKnownScoringMethod(course.scoringMethod)) {
+    return t('courses.checkReasons.unknownMethod');
+  }
   if (score === null) {
     return t('courses.checkReasons.unknownScore');
   }
   return t(
-    minimumScore === null ? 'courses.checkReasons.noMinimum' : 'courses.checkReasons.otherRules',
+    course.minAps === null ? 'courses.checkReasons.noMinimum' : 'courses.checkReasons.otherRules',
   );
 }
 
@@ -66,7 +71,7 @@ function MarkIncreasesNotice({course, marks}: {course: Course; marks: Mark[]}): 
       {increases.map(({subjectCode, increase, targetPercent}) => (
         <View key={subjectCode} accessible style={[layout.spreadRow, styles.increase]}>
           <AppText tone="warning" style={layout.shrink}>
-            {t(`subjects.${subjectCode}`)}
+            {formatSubjectName(subjectCode, t)}
           </AppText>
           <AppText variant="bodyStrong" tone="warning">
             {t('courses.closestWay.increase', {increase, targetPercent})}
@@ -82,7 +87,7 @@ export function RequirementsCard({course}: {course: Course}): ReactNode {
   const theme = useTheme();
   const marks = useAppSelector(selectEligibilityMarks);
   const eligibility = useEligibility()?.get(course.id);
-  const requirements = listRequirements(course, marks);
+  const requirements = mergeAnyTwoRule(listRequirements(course, marks));
   const dependsOnMarks = requirements.length > 0;
   const heading = eligibility
     ? formatBadgeHeading(eligibility, t)
@@ -94,8 +99,9 @@ export function RequirementsCard({course}: {course: Course}): ReactNode {
         {heading ?? t('courses.requirements.missing')}
       </AppText>
       {eligibility && heading === null && <EligibilityBadge eligibility={eligibility} />}
+      {course.needsConfirmation && <ConfirmationLabel />}
       {dependsOnMarks && eligibility?.status === 'checkInstitution' && (
-        <Notice tone="info" message={formatCheckReason(eligibility, t)} />
+        <Notice tone="info" message={formatCheckReason(course, eligibility, t)} />
       )}
       {dependsOnMarks && !eligibility && course.minAps === null && (
         <Notice tone="info" message={t('courses.checkReasons.noMinimum')} />
