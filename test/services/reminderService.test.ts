@@ -81,13 +81,37 @@ it('changes the id when a time zone change moves the fire time', () => {
   );
 });
 
-it('makes no call after a restart without changes', async () => {
-  const {notifier} = await scheduleReminders([application]);
+it('makes no call in a second run without changes', async () => {
+  const {notifier, reconcileReminders} = await scheduleReminders([application]);
   notifier.calls.length = 0;
 
-  await scheduleReminders([application], notifier);
+  await reconcileReminders();
 
   expect(notifier.calls).toEqual([]);
+});
+
+describe('after a restart, which can follow a force stop', () => {
+  it('schedules each listed id again', async () => {
+    const {notifier} = await scheduleReminders([application]);
+    const listedIds = await notifier.getScheduledIds();
+    notifier.calls.length = 0;
+
+    await scheduleReminders([application], notifier);
+
+    expect(notifier.calls).toEqual(listedIds.map(id => ({method: 'schedule', id})));
+  });
+
+  it('repeats a failed call for a listed id in the next run', async () => {
+    const {notifier} = await scheduleReminders([application]);
+    const [firstId] = await notifier.getScheduledIds();
+    notifier.pendingFailureCount = 1;
+    const {reconcileReminders} = await scheduleReminders([application], notifier);
+    notifier.calls.length = 0;
+
+    await reconcileReminders();
+
+    expect(notifier.calls).toEqual([{method: 'schedule', id: firstId}]);
+  });
 });
 
 it('cancels everything when the user data is cleared', async () => {

@@ -37,6 +37,9 @@ export function createReminderService(
 ): ReminderService {
   let status: ReminderStatus = 'ok';
   let lastRun = Promise.resolve();
+  // An Android force stop deletes the app's alarms while `getScheduledIds` still lists them, so
+  // each process schedules every notification once. Scheduling an existing id replaces it.
+  const idsScheduledByProcess = new Set<string>();
 
   async function resolvePermission(isNeeded: boolean): Promise<NotificationPermission> {
     const reported = await notifier.getPermission();
@@ -76,12 +79,15 @@ export function createReminderService(
     if (permission === 'denied') {
       return 'permissionDenied';
     }
-    const missing = upcoming.filter(({id}) => !scheduledIds.includes(id));
+    const missing = upcoming.filter(
+      ({id}) => !scheduledIds.includes(id) || !idsScheduledByProcess.has(id),
+    );
     if (missing.length > 0) {
       await notifier.createChannel(t('tracker.notification.channel'));
-      failureCount += await callEach(missing, ({id, fireAt, title, body}) =>
-        notifier.schedule(id, fireAt, title, body),
-      );
+      failureCount += await callEach(missing, async ({id, fireAt, title, body}) => {
+        await notifier.schedule(id, fireAt, title, body);
+        idsScheduledByProcess.add(id);
+      });
     }
     return failureCount === 0 ? 'ok' : 'failed';
   }
