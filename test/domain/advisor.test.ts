@@ -5,13 +5,23 @@ import {buildQuestion, buildReply} from '../factories/chat';
 
 describe('buildHistory', () => {
   it('returns the latest 10 messages, oldest first', () => {
-    const messages = [...'abcdefghijkl'].map(text => buildQuestion({text}));
+    const messages = [...'abcdef'].flatMap(text => [buildQuestion({text}), buildReply({text})]);
 
-    expect(buildHistory(messages, false).map(({content}) => content)).toEqual([...'cdefghijkl']);
+    expect(buildHistory(messages, false).map(({content}) => content)).toEqual([...'bbccddeeff']);
   });
 
   it('omits a failed question', () => {
     expect(buildHistory([buildQuestion({failed: true})], false)).toEqual([]);
+  });
+
+  it('omits a reflection summary and its question', () => {
+    const messages = [buildQuestion({reflectionId: 'reflection-id'}), buildReply()];
+
+    expect(buildHistory(messages, true)).toEqual([]);
+  });
+
+  it('omits a reply whose question is no longer stored', () => {
+    expect(buildHistory([buildReply()], true)).toEqual([]);
   });
 
   it.each([

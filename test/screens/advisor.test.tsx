@@ -337,13 +337,14 @@ describe('a reflection summary', () => {
     expect(requests[0]?.reflection).toEqual(answers);
   });
 
-  it('does not send the answers again with a follow-up', async () => {
+  it('sends neither the answers nor the summary with a follow-up', async () => {
     const requests = await summariseReflection();
 
     await sendMessage();
 
     await screen.findByText(/^28 messages left today/);
     expect(requests[1]).not.toHaveProperty('reflection');
+    expect(requests[1]?.history).toEqual([]);
   });
 });
 

@@ -33,19 +33,31 @@ export interface Reply extends BaseMessage {
 
 export type ChatMessage = Question | Reply;
 
-/** Returns the latest answered messages, oldest first. */
+/** Pairs each reply with its question. Requests never overlap, so the two alternate. */
+function listExchanges(messages: ChatMessage[]): {question: Question; reply: Reply}[] {
+  const answeredMessages = messages.filter(
+    message => message.role === 'assistant' || !message.failed,
+  );
+  return answeredMessages.flatMap((reply, index) => {
+    const question = answeredMessages[index - 1];
+    return reply.role === 'assistant' && question?.role === 'user' ? {question, reply} : [];
+  });
+}
+
+/**
+ * Returns the latest answered messages, oldest first. A reply can quote the reflection or profile
+ * that its request carried, so it is sent only when they could be.
+ */
 export function buildHistory(
   messages: ChatMessage[],
   isProfileShared: boolean,
 ): Schemas['AdvisorHistoryMessage'][] {
-  return (
-    messages
-      .filter(message => message.role === 'assistant' || !message.failed)
-      // An exchange that used the profile can quote it.
-      .filter(message => isProfileShared || !message.usedProfile)
-      .slice(-MAX_HISTORY_MESSAGE_COUNT)
-      .map(({role, text}) => ({role, content: text}))
-  );
+  return listExchanges(messages)
+    .filter(({question}) => question.reflectionId === undefined)
+    .filter(({reply}) => isProfileShared || !reply.usedProfile)
+    .flatMap(({question, reply}) => [question, reply])
+    .slice(-MAX_HISTORY_MESSAGE_COUNT)
+    .map(({role, text}) => ({role, content: text}));
 }
 
 /** Returns what "use my profile" sends. `savedItems` is ordered newest first. */
