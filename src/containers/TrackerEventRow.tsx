@@ -11,8 +11,13 @@ import {useCatalogue} from '../context/CatalogueContext';
 import {useToday} from '../context/TodayContext';
 import {countDoneItems, isAwaitingSubmission} from '../domain/applications';
 import type {Catalogue} from '../domain/catalogue';
-import {countDaysBetween} from '../domain/dates';
-import {findTrackedRecord, getChangedClosingDate, isNoLongerListed} from '../domain/trackedRecords';
+import {countDaysBetween, type IsoDate} from '../domain/dates';
+import {
+  findTrackedRecord,
+  getChangedClosingDate,
+  getEarlierClosingDate,
+  isNoLongerListed,
+} from '../domain/trackedRecords';
 import type {TrackerEvent} from '../domain/trackerEvents';
 import {joinDetails} from '../i18n/format';
 import {getDeadlineTone} from '../theme/appearance';
@@ -21,6 +26,7 @@ import {getDeadlineTone} from '../theme/appearance';
 function formatSummary(
   application: Application,
   catalogue: Catalogue | null,
+  today: IsoDate,
   t: TFunction,
 ): string {
   const {status, checklist, isDeadlineExpected} = application;
@@ -30,8 +36,12 @@ function formatSummary(
   if (isNoLongerListed(catalogue, application)) {
     return t('catalogue.noLongerListed');
   }
-  if (getChangedClosingDate(application, findTrackedRecord(catalogue, application)) !== null) {
+  const record = findTrackedRecord(catalogue, application);
+  if (getChangedClosingDate(application, record) !== null) {
     return t('tracker.dateChange.title');
+  }
+  if (getEarlierClosingDate(application, record, today) !== null) {
+    return t('tracker.dateChange.lateTitle');
   }
   if (isDeadlineExpected) {
     return t('tracker.expectedDate');
@@ -47,7 +57,7 @@ export function TrackerEventRow({event}: {event: TrackerEvent}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const catalogue = useCatalogue();
-  const {localDate} = useToday();
+  const {localDate, sastDate} = useToday();
   const {application, milestone, date, isPending} = event;
   const tone = isPending ? getDeadlineTone(countDaysBetween(localDate, date)) : 'neutral';
   return (
@@ -56,7 +66,7 @@ export function TrackerEventRow({event}: {event: TrackerEvent}): ReactNode {
       title={milestone?.text ?? application.title}
       subtitle={joinDetails(
         findTrackedRecord(catalogue, application)?.providerName,
-        milestone ? application.title : formatSummary(application, catalogue, t),
+        milestone ? application.title : formatSummary(application, catalogue, sastDate, t),
         milestone?.done && t('common.done'),
       )}
       trailing={isPending ? <DaysLeftPill date={date} today={localDate} /> : undefined}

@@ -3,7 +3,9 @@ import type {Application} from '../api/types';
 import {isAwaitingSubmission} from './applications';
 import {getCourseWindow, getExpectedClosingDate, type ApplicationWindow} from './applicationWindow';
 import {findRecord, getCourseInstitution, type Catalogue, type RecordReference} from './catalogue';
-import type {IsoDate} from './dates';
+import {countDaysBetween, type IsoDate} from './dates';
+
+const CYCLE_DAYS = 365;
 
 type TrackingTarget = Pick<Application, 'kind' | 'refId'>;
 
@@ -76,4 +78,21 @@ export function getChangedClosingDate(
   const closesOn = record?.window.closesOn ?? null;
   const hasChanged = closesOn !== application.catalogueClosesOn;
   return hasChanged && isAwaitingSubmission(application) ? closesOn : null;
+}
+
+/** Returns a published closing date that precedes the deadline, unless it is a past cycle's. */
+export function getEarlierClosingDate(
+  application: Pick<Application, 'status' | 'deadline' | 'isDeadlineExpected'>,
+  record: TrackedRecord | null,
+  today: IsoDate,
+): IsoDate | null {
+  const {deadline, isDeadlineExpected} = application;
+  const closesOn = record?.window.closesOn ?? null;
+  if (closesOn === null || closesOn >= deadline || !isAwaitingSubmission(application)) {
+    return null;
+  }
+  // An expected deadline is a full cycle after its source. Any other belongs to the nearer cycle.
+  const sameCycleDays = isDeadlineExpected ? CYCLE_DAYS : CYCLE_DAYS / 2;
+  const isPastCycle = closesOn < today && countDaysBetween(closesOn, deadline) >= sameCycleDays;
+  return isPastCycle ? null : closesOn;
 }

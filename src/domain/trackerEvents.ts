@@ -46,14 +46,11 @@ export function listTrackerEvents(applications: Application[]): TrackerEvent[] {
     .sort((left, right) => Number(left.date > right.date) - Number(left.date < right.date));
 }
 
-/** Splits the deadlines that still apply at `today`, and keeps the order of `applications`. */
-export function partitionDeadlines(
-  applications: Application[],
-  today: IsoDate,
-): {overdue: TrackerEvent[]; upcoming: TrackerEvent[]} {
-  const events = applications.filter(isAwaitingSubmission).map(getDeadlineEvent);
-  return {
-    overdue: events.filter(event => event.date < today),
-    upcoming: events.filter(event => event.date >= today),
-  };
+export function listPendingEvents(applications: Application[]): TrackerEvent[] {
+  return listTrackerEvents(applications).filter(event => event.isPending);
+}
+
+/** Returns the earliest pending milestone, which can be overdue. */
+export function findNextMilestone(application: Application): TrackerEvent | undefined {
+  return listPendingEvents([application]).find(event => event.milestone !== null);
 }

@@ -3,13 +3,20 @@ import type {TFunction} from 'i18next';
 import type {Application, ChecklistItem} from '../api/types';
 import {groupByStatus} from '../domain/applications';
 import type {Catalogue} from '../domain/catalogue';
-import {findTrackedRecord, getChangedClosingDate, isNoLongerListed} from '../domain/trackedRecords';
+import type {IsoDate} from '../domain/dates';
+import {
+  findTrackedRecord,
+  getChangedClosingDate,
+  getEarlierClosingDate,
+  isNoLongerListed,
+} from '../domain/trackedRecords';
 import {formatDate, joinDetails} from './format';
 
 interface TrackerExport {
   applications: Application[];
   catalogue: Catalogue | null;
   childName: string | null;
+  today: IsoDate;
 }
 
 function formatChecklistItem({text, done, dueOn}: ChecklistItem, t: TFunction): string {
@@ -22,11 +29,13 @@ function formatChecklistItem({text, done, dueOn}: ChecklistItem, t: TFunction): 
 function formatApplication(
   application: Application,
   catalogue: Catalogue | null,
+  today: IsoDate,
   t: TFunction,
 ): string {
   const {title, deadline, isDeadlineExpected, checklist, notes} = application;
   const record = findTrackedRecord(catalogue, application);
-  const changedDate = getChangedClosingDate(application, record);
+  const changedDate =
+    getChangedClosingDate(application, record) ?? getEarlierClosingDate(application, record, today);
   return [
     joinDetails(title, record?.providerName),
     t(isDeadlineExpected ? 'catalogue.window.expected' : 'tracker.due', {
@@ -43,7 +52,7 @@ function formatApplication(
 
 /** Returns the tracker as plain text, grouped by status. */
 export function formatTrackerExport(
-  {applications, catalogue, childName}: TrackerExport,
+  {applications, catalogue, childName, today}: TrackerExport,
   t: TFunction,
 ): string {
   const heading =
@@ -52,7 +61,7 @@ export function formatTrackerExport(
       : t('tracker.export.childHeading', {name: childName});
   const paragraphs = groupByStatus(applications).flatMap(group => [
     `${t(`tracker.statuses.${group.status}`).toUpperCase()} (${group.applications.length})`,
-    ...group.applications.map(application => formatApplication(application, catalogue, t)),
+    ...group.applications.map(application => formatApplication(application, catalogue, today, t)),
   ]);
   return [heading, ...paragraphs].join('\n\n');
 }

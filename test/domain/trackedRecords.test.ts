@@ -3,6 +3,7 @@ import {indexCatalogue} from '../../src/domain/catalogue';
 import {
   findTrackedRecord,
   getChangedClosingDate,
+  getEarlierClosingDate,
   isNoLongerListed,
 } from '../../src/domain/trackedRecords';
 import {buildApplication} from '../factories/applications';
@@ -15,13 +16,14 @@ const application = buildApplication({
   catalogueClosesOn: '2027-09-30',
 });
 
-function getChange(institutionClosesOn: string | null, overrides: Partial<Application> = {}) {
+function buildRecord(institutionClosesOn: string | null) {
   const institutions = [{...DEFAULT_INSTITUTION, closesOn: institutionClosesOn}];
   const catalogue = indexCatalogue(buildCatalogueResponse({institutions, courses: [course]}));
-  return getChangedClosingDate(
-    {...application, ...overrides},
-    findTrackedRecord(catalogue, application),
-  );
+  return findTrackedRecord(catalogue, application);
+}
+
+function getChange(institutionClosesOn: string | null, overrides: Partial<Application> = {}) {
+  return getChangedClosingDate({...application, ...overrides}, buildRecord(institutionClosesOn));
 }
 
 describe('getChangedClosingDate', () => {
@@ -47,6 +49,41 @@ describe('getChangedClosingDate', () => {
       expect(getChange('2027-09-15', {status})).toBeNull();
     },
   );
+});
+
+describe('getEarlierClosingDate', () => {
+  function getEarlierDate(closesOn: string, overrides: Partial<Application>) {
+    return getEarlierClosingDate(
+      {...application, ...overrides},
+      buildRecord(closesOn),
+      '2027-07-01',
+    );
+  }
+
+  it.each([
+    ['is still to come', '2027-07-01', {deadline: '2027-07-02'}],
+    ["has passed in the deadline's cycle", '2027-06-30', {deadline: '2027-09-30'}],
+    [
+      'came far sooner than expected',
+      '2027-01-31',
+      {deadline: '2027-11-30', isDeadlineExpected: true},
+    ],
+  ])('returns an earlier date that %s', (_title, closesOn, overrides) => {
+    expect(getEarlierDate(closesOn, overrides)).toBe(closesOn);
+  });
+
+  it.each([
+    ['the deadline itself', '2027-09-30', {deadline: '2027-09-30'}],
+    [
+      'the source of an expected deadline',
+      '2026-09-30',
+      {deadline: '2027-09-30', isDeadlineExpected: true},
+    ],
+    ["the cycle before the user's own deadline", '2026-09-30', {deadline: '2027-08-01'}],
+    ['a submitted application', '2027-07-01', {status: 'submitted'}],
+  ] as const)('ignores %s', (_title, closesOn, overrides) => {
+    expect(getEarlierDate(closesOn, overrides)).toBeNull();
+  });
 });
 
 it('does not treat a record as unlisted before the catalogue loads', () => {

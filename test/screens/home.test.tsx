@@ -26,6 +26,20 @@ it('shows the next three deadlines that still apply', async () => {
   expect(titles).toEqual(['Card 1', 'Card 2', 'Card 3']);
 });
 
+it("lists an accepted offer's reply date", async () => {
+  const checklist = [buildChecklistItem({text: 'Reply to offer', dueOn: '2027-01-08'})];
+
+  await renderHome([{status: 'accepted', checklist}]);
+
+  expect(screen.getByRole('button', {name: /Reply to offer/})).toHaveTextContent(/Today/);
+});
+
+it('counts an overdue milestone', async () => {
+  await renderHome([{status: 'accepted', checklist: [buildChecklistItem({dueOn: '2027-01-07'})]}]);
+
+  expect(screen.getByText('1 deadline has passed.')).toBeVisible();
+});
+
 it('links overdue applications to the tracker', async () => {
   await renderHome([{deadline: '2027-01-07'}]);
 

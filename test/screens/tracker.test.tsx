@@ -3,6 +3,7 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import * as dateChangeNotice from '../../src/screens/tracker/DateChangeNotice';
 import {buildApplication, buildChecklistItem} from '../factories/applications';
 import type {FakeNotifier} from '../fakes/FakeNotifier';
+import {setCurrentTime} from '../support/clock';
 import {listFireTimes} from '../support/reminders';
 import {restartApp} from '../support/renderApp';
 import {loadStoredApplications, renderTracker} from '../support/tracker';
@@ -35,6 +36,28 @@ describe('list', () => {
     await renderTracker(['2027-01-07', '2027-01-08', '2027-01-09'].map(deadline => ({deadline})));
 
     expect(listTexts(/^(Overdue|Today|\d+ days?)$/)).toEqual(['Overdue', 'Today', '1 day']);
+  });
+
+  it.each([
+    ['2027-01-16', '7 days, 1 day'],
+    ['2027-01-15', '1 day'],
+    ['2027-01-09', 'No reminders left'],
+  ])('labels the reminders still to come for %s as "%s"', async (deadline, expected) => {
+    await renderTracker([{deadline}]);
+
+    expect(screen.getByText(expected)).toBeVisible();
+  });
+
+  it('shows the earliest unfinished milestone on the card', async () => {
+    const checklist = [
+      buildChecklistItem({text: 'Step later', dueOn: '2027-02-01'}),
+      buildChecklistItem({text: 'Step next', dueOn: '2027-01-10'}),
+      buildChecklistItem({text: 'Step done', dueOn: '2027-01-09', done: true}),
+    ];
+
+    await renderTracker([{status: 'accepted', checklist}]);
+
+    expect(listTexts(/^(Step|Due) /)).toEqual(['Step next', 'Due 10 Jan']);
   });
 
   it("names the child on a parent's tracker", async () => {
@@ -80,6 +103,21 @@ describe('status', () => {
     await pressButton(/LLB/);
 
     expect(listTexts(/^(Start|Mark as|Withdraw) /).sort()).toEqual(expected);
+  });
+
+  it.each([
+    ['ignores the second press of a double tap', '2027-01-08T10:00:00.100', 'inProgress'],
+    ['accepts a later second press', '2027-01-08T10:00:05.000', 'submitted'],
+  ])('%s', async (_title, secondPressTime, expected) => {
+    const context = await renderTracker([LLB]);
+    await pressButton(/LLB/);
+
+    setCurrentTime('2027-01-08T10:00:00.000');
+    await pressButton('Start application');
+    setCurrentTime(secondPressTime);
+    await pressButton('Mark as submitted');
+
+    expect(await loadStoredApplications(context)).toMatchObject([{status: expected}]);
   });
 
   it('undoes a move without undoing a later edit', async () => {

@@ -1,12 +1,20 @@
-import {screen} from '@testing-library/react-native';
+import {fireEventAsync, screen} from '@testing-library/react-native';
 
 import type {Application, Course} from '../../src/api/types';
+import {setComparedCourseIds} from '../../src/store/compare';
 import {buildChecklistItem} from '../factories/applications';
 import {buildBursary, buildCourse} from '../factories/catalogue';
 import {listFireTimes} from '../support/reminders';
-import type {RenderOptions} from '../support/renderApp';
+import {renderApp, type RenderOptions} from '../support/renderApp';
 import {loadStoredApplications, renderTracker} from '../support/tracker';
-import {enterText, pickDate, pressButton, selectOption, setSwitch} from '../support/userActions';
+import {
+  enterText,
+  openTab,
+  pickDate,
+  pressButton,
+  selectOption,
+  setSwitch,
+} from '../support/userActions';
 
 async function openBlankForm(options?: RenderOptions) {
   const context = await renderTracker([], options);
@@ -190,6 +198,19 @@ describe('adding a course', () => {
   });
 });
 
+it('tracks the course of the pressed column in Compare', async () => {
+  const courses = ['Botany', 'Geology'].map(name => buildCourse({name, closesOn: '2027-09-30'}));
+  const actions = [setComparedCourseIds(courses.map(({id}) => id))];
+  const context = await renderApp({catalogue: {courses}, actions});
+  await openTab('Explore');
+  await pressButton(/^Compare/);
+
+  await fireEventAsync.press(screen.getAllByRole('button', {name: 'Add to tracker'})[1]!);
+  await pressButton('Save');
+
+  expect(await loadStoredApplications(context)).toMatchObject([{refId: courses[1]!.id}]);
+});
+
 it('tracks an open bursary by its closing date in two taps', async () => {
   const bursary = buildBursary({closesOn: '2027-03-31'});
   const {services} = await renderTracker([], {catalogue: {bursaries: [bursary]}});
@@ -227,6 +248,58 @@ describe('a tracked course', () => {
     expect(screen.queryByText('Date changed')).toBeNull();
     expect(screen.getByText(expectedText)).toBeVisible();
     expect(listFireTimes(services.notifier)[0]).toBe(expectedFireTime);
+  });
+
+  describe('that closes before the date that the user kept', () => {
+    async function keepDate() {
+      const context = await renderTracker([row], {catalogue: {courses: [course]}});
+      await pressButton('Keep my date');
+      return context;
+    }
+
+    it.each([
+      ['card', []],
+      ['detail', [/LLB/]],
+      ['form', [/LLB/, 'Edit']],
+    ])('states the closing date on the %s', async (_location, buttonNames) => {
+      await keepDate();
+
+      for (const name of buttonNames) {
+        await pressButton(name);
+      }
+
+      expect(screen.getByText('Your date is too late')).toBeVisible();
+      expect(screen.getByText('Now closes 15 Sep 2027')).toBeVisible();
+    });
+
+    it('is flagged on Home', async () => {
+      await keepDate();
+
+      await openTab('Home');
+
+      expect(screen.getByText('KU · Your date is too late')).toBeVisible();
+    });
+
+    it('is shared with its closing date', async () => {
+      const {services} = await keepDate();
+
+      await pressButton('Share tracker');
+
+      expect(services.shareSheet.messages[0]).toContain('changed to 15 Sep 2027');
+    });
+
+    it('takes the closing date in the form', async () => {
+      const context = await keepDate();
+      await pressButton(/LLB/);
+      await pressButton('Edit');
+
+      await pressButton('Use new date');
+      await pressButton('Save');
+
+      expect(await loadStoredApplications(context)).toMatchObject([
+        {deadline: '2027-09-15', isDeadlineExpected: false},
+      ]);
+    });
   });
 
   it('says that a changed date has already passed', async () => {

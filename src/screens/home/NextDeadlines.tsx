@@ -8,7 +8,7 @@ import {SectionHeader} from '../../components/SectionHeader';
 import {EmptyTracker} from '../../containers/EmptyTracker';
 import {TrackerEventRow} from '../../containers/TrackerEventRow';
 import {useToday} from '../../context/TodayContext';
-import {partitionDeadlines} from '../../domain/trackerEvents';
+import {listPendingEvents} from '../../domain/trackerEvents';
 import type {TabScreenProps} from '../../navigation/types';
 import {selectApplications} from '../../store/applications';
 import {useAppSelector} from '../../store/hooks';
@@ -29,7 +29,9 @@ export function NextDeadlines(): ReactNode {
     );
   }
 
-  const {overdue, upcoming} = partitionDeadlines(applications, localDate);
+  const events = listPendingEvents(applications);
+  const upcomingEvents = events.filter(event => event.date >= localDate);
+  const overdueCount = events.length - upcomingEvents.length;
   const openTracker = (): void => navigation.navigate('Tracker');
   return (
     <>
@@ -37,22 +39,22 @@ export function NextDeadlines(): ReactNode {
         title={t('home.deadlines.title')}
         action={{label: t('common.seeAll'), onPress: openTracker}}
       />
-      {overdue.length > 0 && (
+      {overdueCount > 0 && (
         <Notice
           tone="danger"
           icon="calendar-alert"
-          message={t('home.deadlines.overdue', {count: overdue.length})}
+          message={t('home.deadlines.overdue', {count: overdueCount})}
           action={{label: t('home.deadlines.review'), onPress: openTracker}}
         />
       )}
-      {upcoming.length > 0 && (
+      {upcomingEvents.length > 0 && (
         <RowGroup>
-          {upcoming.slice(0, DEADLINE_COUNT).map(event => (
+          {upcomingEvents.slice(0, DEADLINE_COUNT).map(event => (
             <TrackerEventRow key={event.key} event={event} />
           ))}
         </RowGroup>
       )}
-      {overdue.length === 0 && upcoming.length === 0 && (
+      {events.length === 0 && (
         <Notice tone="success" icon="check-circle-outline" message={t('home.deadlines.none')} />
       )}
     </>

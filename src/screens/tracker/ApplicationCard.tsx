@@ -8,6 +8,7 @@ import type {Application} from '../../api/types';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {DaysLeftPill} from '../../components/DaysLeftPill';
+import {Divider} from '../../components/Divider';
 import {IconLabel} from '../../components/IconLabel';
 import {Pill} from '../../components/Pill';
 import {Touchable} from '../../components/Touchable';
@@ -17,18 +18,23 @@ import {useReminders} from '../../context/RemindersContext';
 import {useToday} from '../../context/TodayContext';
 import {isAwaitingSubmission} from '../../domain/applications';
 import {splitIsoDate, type IsoDate} from '../../domain/dates';
-import {listReminderOffsets} from '../../domain/reminders';
+import {listReminderOffsets, listUpcomingOffsets} from '../../domain/reminders';
 import {findTrackedRecord, isNoLongerListed} from '../../domain/trackedRecords';
+import {findNextMilestone} from '../../domain/trackerEvents';
 import {formatDate, formatDayAndMonth, joinDetails} from '../../i18n/format';
 import {layout, spacing, useTheme} from '../../theme';
 import {ChecklistProgress} from './ChecklistProgress';
 import {DateChangeNotice} from './DateChangeNotice';
 import {STATUS_APPEARANCE} from './statusAppearance';
 
+function formatShortDate(date: IsoDate, today: IsoDate, t: TFunction): string {
+  const isThisYear = splitIsoDate(date).year === splitIsoDate(today).year;
+  return isThisYear ? formatDayAndMonth(date, t) : formatDate(date, t);
+}
+
 function formatDeadline(application: Application, today: IsoDate, t: TFunction): string {
   const {deadline, isDeadlineExpected} = application;
-  const isThisYear = splitIsoDate(deadline).year === splitIsoDate(today).year;
-  const date = isThisYear ? formatDayAndMonth(deadline, t) : formatDate(deadline, t);
+  const date = formatShortDate(deadline, today, t);
   if (!isAwaitingSubmission(application)) {
     return t('tracker.deadlineDate', {date});
   }
@@ -38,14 +44,43 @@ function formatDeadline(application: Application, today: IsoDate, t: TFunction):
 function ReminderLabel({application}: {application: Application}): ReactNode {
   const {t} = useTranslation();
   const {status} = useReminders();
-  const offsets = listReminderOffsets(application);
-  return offsets.length === 0 || status === 'permissionDenied' ? (
-    <IconLabel icon="bell-off-outline" label={t('tracker.reminders.off')} />
+  if (listReminderOffsets(application).length === 0 || status === 'permissionDenied') {
+    return <IconLabel icon="bell-off-outline" label={t('tracker.reminders.off')} />;
+  }
+  const offsets = listUpcomingOffsets(application, new Date());
+  return offsets.length === 0 ? (
+    <IconLabel icon="bell-off-outline" label={t('tracker.reminders.noneLeft')} />
   ) : (
     <IconLabel
       icon="bell-ring-outline"
       label={offsets.map(count => t('tracker.days', {count})).join(', ')}
     />
+  );
+}
+
+function NextMilestone({application}: {application: Application}): ReactNode {
+  const {t} = useTranslation();
+  const {localDate} = useToday();
+  const event = findNextMilestone(application);
+  if (!event?.milestone) {
+    return null;
+  }
+  return (
+    <>
+      <Divider />
+      <View style={layout.spreadRow}>
+        <View style={layout.fill}>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {event.milestone.text}
+          </AppText>
+          <IconLabel
+            icon="flag-outline"
+            label={t('tracker.due', {date: formatShortDate(event.date, localDate, t)})}
+          />
+        </View>
+        <DaysLeftPill date={event.date} today={localDate} />
+      </View>
+    </>
   );
 }
 
@@ -94,6 +129,7 @@ export const ApplicationCard = memo(({application}: {application: Application}):
             <Pill tone="warning" icon="archive-outline" label={t('catalogue.noLongerListed')} />
           </View>
         )}
+        <NextMilestone application={application} />
       </Touchable>
       <DateChangeNotice application={application} />
     </Card>

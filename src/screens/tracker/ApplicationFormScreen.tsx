@@ -10,7 +10,6 @@ import {FormField} from '../../components/FormField';
 import {Notice} from '../../components/Notice';
 import {ScrollBody} from '../../components/ScrollBody';
 import {SegmentedControl} from '../../components/SegmentedControl';
-import {DateField} from '../../containers/DateField';
 import {DiscardChangesGuard} from '../../containers/DiscardChangesGuard';
 import {Screen} from '../../containers/Screen';
 import {useCatalogue} from '../../context/CatalogueContext';
@@ -28,7 +27,7 @@ import {
   type ApplicationValues,
 } from './applicationForm';
 import {ChecklistEditor} from './ChecklistEditor';
-import {EarlyClosingNotice} from './EarlyClosingNotice';
+import {DeadlineField} from './DeadlineField';
 import {FormTextField} from './FormTextField';
 import {ReminderToggles} from './ReminderToggles';
 
@@ -51,19 +50,6 @@ function useInitialDraft(params: RootStackParamList['ApplicationForm']): Applica
   return draft;
 }
 
-function useDeadlineHint(draft: ApplicationDraft, deadline: string): string | undefined {
-  const {t} = useTranslation();
-  const {localDate} = useToday();
-  if (deadline === '') {
-    return draft.refId === null ? undefined : t('tracker.form.undatedHint');
-  }
-  if (deadline < localDate) {
-    return t('tracker.form.pastHint');
-  }
-  const isExpected = draft.isDeadlineExpected && deadline === draft.deadline;
-  return isExpected ? t('tracker.expectedHint') : undefined;
-}
-
 export function ApplicationFormScreen({
   navigation,
   route: {params},
@@ -84,9 +70,7 @@ export function ApplicationFormScreen({
     resolver,
   });
   const {field: kind} = useController({control, name: 'kind'});
-  const {field: deadline} = useController({control, name: 'deadline'});
   const [remind7d, remind1d] = useWatch({control, name: ['remind7d', 'remind1d']});
-  const deadlineHint = useDeadlineHint(draft, deadline.value);
 
   useEffect(() => {
     if (isSaved) {
@@ -139,14 +123,7 @@ export function ApplicationFormScreen({
             />
           </FormField>
         )}
-        <DateField
-          label={t('tracker.deadline')}
-          hint={deadlineHint}
-          error={formState.errors.deadline?.message}
-          value={deadline.value || null}
-          onChange={deadline.onChange}
-        />
-        <EarlyClosingNotice refId={draft.refId} />
+        <DeadlineField control={control} draft={draft} />
         <ChecklistEditor control={control} />
         <ReminderToggles
           values={{remind7d, remind1d}}

@@ -80,8 +80,6 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
-    // Seven full-size targets do not fit across a 320-point screen.
-    minWidth: 0,
     paddingVertical: spacing.sm,
     borderWidth: 1.5,
     borderColor: 'transparent',

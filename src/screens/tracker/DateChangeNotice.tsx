@@ -1,62 +1,38 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 
 import type {Application} from '../../api/types';
-import {Button} from '../../components/Button';
-import {Notice} from '../../components/Notice';
-import {TextLink} from '../../components/TextLink';
 import {useCatalogue} from '../../context/CatalogueContext';
 import {useToday} from '../../context/TodayContext';
 import {
   findTrackedRecord,
   getCatalogueDeadline,
   getChangedClosingDate,
+  getEarlierClosingDate,
 } from '../../domain/trackedRecords';
-import {formatDate} from '../../i18n/format';
-import {layout, spacing} from '../../theme';
+import {ClosingDateNotice} from './ClosingDateNotice';
 import {useUpdateApplication} from './useUpdateApplication';
 
-/** Offers the tracked record's new closing date. Renders nothing while the date is unchanged. */
+/** Offers the tracked record's closing date while that is new or precedes the deadline. */
 export function DateChangeNotice({application}: {application: Application}): ReactNode {
   const {t} = useTranslation();
   const {sastDate} = useToday();
   const updateApplication = useUpdateApplication(application.id);
   const record = findTrackedRecord(useCatalogue(), application);
-  const closesOn = getChangedClosingDate(application, record);
-  const change = getCatalogueDeadline({opensOn: null, closesOn}, sastDate);
-  if (change === null) {
+  const change = record && getCatalogueDeadline(record.window, sastDate);
+  const isNew = getChangedClosingDate(application, record) !== null;
+  const isEarlier = getEarlierClosingDate(application, record, sastDate) !== null;
+  if (change === null || !(isNew || isEarlier)) {
     return null;
   }
-  const date = formatDate(change.deadline, t);
-  const closedDate = formatDate(change.catalogueClosesOn, t);
+  const {catalogueClosesOn} = change;
   return (
-    <Notice
-      tone="warning"
-      icon="calendar-alert"
-      title={t('tracker.dateChange.title')}
-      message={
-        change.isDeadlineExpected
-          ? t('tracker.dateChange.closedMessage', {closedDate, date})
-          : t('tracker.dateChange.message', {date})
-      }>
-      <View style={[layout.wrapRow, styles.actions]}>
-        <Button
-          isCompact
-          label={t('tracker.dateChange.accept')}
-          onPress={() => updateApplication(change)}
-          style={layout.shrink}
-        />
-        <TextLink
-          tone="warning"
-          label={t('tracker.dateChange.keep')}
-          onPress={() => updateApplication({catalogueClosesOn: closesOn})}
-        />
-      </View>
-    </Notice>
+    <ClosingDateNotice
+      tone={isEarlier ? 'danger' : 'warning'}
+      title={t(isNew ? 'tracker.dateChange.title' : 'tracker.dateChange.lateTitle')}
+      closesOn={catalogueClosesOn}
+      onAccept={() => updateApplication(change)}
+      onDecline={isNew ? () => updateApplication({catalogueClosesOn}) : undefined}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  actions: {marginTop: spacing.sm, columnGap: spacing.lg, rowGap: 0},
-});

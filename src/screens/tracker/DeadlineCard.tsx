@@ -14,7 +14,7 @@ import {isAwaitingSubmission} from '../../domain/applications';
 import {formatDate} from '../../i18n/format';
 import {layout} from '../../theme';
 import {DateChangeNotice} from './DateChangeNotice';
-import {EarlyClosingNotice} from './EarlyClosingNotice';
+import {SelectiveCourseNotice} from './SelectiveCourseNotice';
 import {STATUS_APPEARANCE} from './statusAppearance';
 import {StatusStepper} from './StatusStepper';
 
@@ -41,7 +41,7 @@ export function DeadlineCard({application}: {application: Application}): ReactNo
       {isPending && isDeadlineExpected && (
         <AppText tone="neutral">{t('tracker.expectedHint')}</AppText>
       )}
-      {isPending && <EarlyClosingNotice refId={application.refId} />}
+      {isPending && <SelectiveCourseNotice refId={application.refId} />}
       <DateChangeNotice application={application} />
       <Divider />
       <View style={layout.spreadRow}>

@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import type {TFunction} from 'i18next';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Calendar, type DateData} from 'react-native-calendars';
 
 import {AppText} from '../../components/AppText';
@@ -12,11 +12,13 @@ import {IconButton} from '../../components/IconButton';
 import {createRequiredContext} from '../../context/createRequiredContext';
 import {splitIsoDate, type IsoDate} from '../../domain/dates';
 import type {TrackerEvent} from '../../domain/trackerEvents';
-import {layout, spacing} from '../../theme';
+import {layout, MIN_TOUCH_SIZE, spacing} from '../../theme';
 import {CalendarDay, MARKERS} from './CalendarDay';
 
 // The library reads its theme once, so every colour comes from the components passed to it.
 const CALENDAR_THEME = {calendarBackground: 'transparent', weekVerticalMargin: 0};
+// Seven touch targets, plus the screen's padding, the card's border and the library's padding.
+const MIN_INSET_WINDOW_WIDTH = 7 * MIN_TOUCH_SIZE + 2 * (spacing.lg + 1 + 5);
 
 /** A month as `YYYY-MM`. */
 export type IsoMonth = string;
@@ -85,13 +87,14 @@ function WeekdayNames(): ReactNode {
 export function MonthCalendar(props: MonthCalendarProps): ReactNode {
   const {t} = useTranslation();
   const {month, onMonthChange} = props;
+  const isFullWidth = useWindowDimensions().width < MIN_INSET_WINDOW_WIDTH;
 
   function addMonths(monthCount: number): void {
     onMonthChange(dayjs(month).add(monthCount, 'month').format('YYYY-MM'));
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isFullWidth && styles.fullWidth]}>
       <View style={layout.spreadRow}>
         <IconButton
           icon="chevron-left"
@@ -134,6 +137,7 @@ export function MonthCalendar(props: MonthCalendarProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: {gap: spacing.xs, paddingTop: spacing.xs, paddingHorizontal: 0},
+  fullWidth: {marginHorizontal: -spacing.lg, borderRadius: 0},
   weekdays: {flexDirection: 'row', paddingBottom: spacing.xs},
   legend: {justifyContent: 'center', columnGap: spacing.lg, paddingHorizontal: spacing.md},
 });

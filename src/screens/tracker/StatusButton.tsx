@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Application} from '../../api/types';
@@ -7,6 +7,9 @@ import {useShowToast} from '../../context/ToastContext';
 import type {NextStatus} from '../../domain/applications';
 import {STATUS_APPEARANCE} from './statusAppearance';
 import {useUpdateApplication} from './useUpdateApplication';
+
+// The button takes the next move at once, which the second tap of a double tap would then make.
+const MIN_PRESS_INTERVAL_MILLISECONDS = 800;
 
 interface StatusButtonProps {
   application: Application;
@@ -19,8 +22,14 @@ export function StatusButton({application, nextStatus, variant}: StatusButtonPro
   const {t} = useTranslation();
   const showToast = useShowToast();
   const updateApplication = useUpdateApplication(application.id);
+  const lastPressTime = useRef(0);
 
   function handlePress(): void {
+    // The difference is negative after the phone's clock is set back.
+    if (Math.abs(Date.now() - lastPressTime.current) < MIN_PRESS_INTERVAL_MILLISECONDS) {
+      return;
+    }
+    lastPressTime.current = Date.now();
     updateApplication({status: nextStatus});
     showToast(t(`tracker.moves.${nextStatus}.confirmation`), {
       label: t('common.undo'),

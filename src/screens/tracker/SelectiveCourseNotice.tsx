@@ -7,7 +7,7 @@ import {mayCloseEarlier} from '../../domain/applicationWindow';
 import {findRecord} from '../../domain/catalogue';
 
 /** Renders only for a selective course whose date is its institution's general one. */
-export function EarlyClosingNotice({refId}: {refId: string | null}): ReactNode {
+export function SelectiveCourseNotice({refId}: {refId: string | null}): ReactNode {
   const {t} = useTranslation();
   const catalogue = useCatalogue();
   const course = catalogue && refId !== null && findRecord(catalogue, 'course', refId);
