@@ -1,27 +1,14 @@
-import RenderHtml, {
-  domNodeToHTMLString,
-  type CustomRendererProps,
-  type MixedStyleRecord,
-  type RenderHTMLProps,
-  type TBlock,
-  type TNode,
-} from '@native-html/render';
-import {useNavigation} from '@react-navigation/native';
+import RenderHtml, {type MixedStyleRecord, type RenderHTMLProps} from '@native-html/render';
 import {memo, useMemo, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions} from 'react-native';
 
-import {IconTile} from '../components/IconTile';
-import {ListRow} from '../components/ListRow';
-import {RowGroup} from '../components/RowGroup';
-import {TextLink} from '../components/TextLink';
 import {useOpenLink} from '../hooks/useOpenLink';
-import {joinDetails} from '../i18n/format';
-import type {RootNavigation} from '../navigation/types';
 import {radius, spacing, typography, useTheme, type Theme} from '../theme';
+import {HtmlTable, HtmlTableCell} from './HtmlTable';
 
 const BLOCK_MARGIN = spacing.md;
 const IGNORED_TAGS = ['img', 'picture'];
+const RENDERERS = {table: HtmlTable, th: HtmlTableCell, td: HtmlTableCell};
 
 function createTagStyles({colors}: Theme, fontScale: number): MixedStyleRecord {
   const heading = {
@@ -48,6 +35,17 @@ function createTagStyles({colors}: Theme, fontScale: number): MixedStyleRecord {
     em: {fontStyle: 'italic'},
     pre: {marginBottom: BLOCK_MARGIN, whiteSpace: 'pre'},
     hr: {height: 1, marginBottom: BLOCK_MARGIN, backgroundColor: colors.border},
+    table: {
+      ...typography.body,
+      overflow: 'hidden',
+      borderWidth: 1,
+      borderColor: colors.border,
+      borderRadius: radius.control,
+      backgroundColor: colors.surface,
+    },
+    tr: {flexDirection: 'row'},
+    th: {fontWeight: '700', color: colors.primaryText, backgroundColor: colors.tint},
+    td: {borderTopWidth: 1, borderTopColor: colors.border},
     blockquote: {
       marginBottom: BLOCK_MARGIN,
       paddingTop: BLOCK_MARGIN,
@@ -59,50 +57,6 @@ function createTagStyles({colors}: Theme, fontScale: number): MixedStyleRecord {
     },
   };
 }
-
-function getTextContent(node: TNode): string {
-  return node.type === 'text' ? node.data : node.children.map(getTextContent).join('');
-}
-
-function findByTagName(node: TNode, tagName: string): TNode[] {
-  return node.tagName === tagName
-    ? [node]
-    : node.children.flatMap(child => findByTagName(child, tagName));
-}
-
-/**
- * A table is too wide for the text column, so it opens in a WebView on a screen of its own.
- * That WebView refuses navigation, so the table's links are listed here.
- */
-function TableCard({tnode}: CustomRendererProps<TBlock>): ReactNode {
-  const {t} = useTranslation();
-  const navigation = useNavigation<RootNavigation>();
-  const openLink = useOpenLink();
-  return (
-    <View style={styles.tableCard}>
-      <RowGroup>
-        <ListRow
-          leading={<IconTile icon="table-large" tone="primary" />}
-          title={t('guides.table.open')}
-          subtitle={joinDetails(...findByTagName(tnode, 'th').map(getTextContent))}
-          onPress={() =>
-            navigation.navigate('GuideTable', {tableHtml: domNodeToHTMLString(tnode.domNode)})
-          }
-        />
-        {findByTagName(tnode, 'a').map((anchor, index) => (
-          <TextLink
-            key={index}
-            icon="open-in-new"
-            label={getTextContent(anchor)}
-            onPress={() => openLink(anchor.attributes.href ?? '')}
-          />
-        ))}
-      </RowGroup>
-    </View>
-  );
-}
-
-const RENDERERS = {table: TableCard};
 
 /** Shows the server's sanitised HTML as native text. */
 export const HtmlContent = memo(({html}: {html: string}): ReactNode => {
@@ -128,8 +82,4 @@ export const HtmlContent = memo(({html}: {html: string}): ReactNode => {
       enableCSSInlineProcessing={false}
     />
   );
-});
-
-const styles = StyleSheet.create({
-  tableCard: {marginBottom: BLOCK_MARGIN},
 });

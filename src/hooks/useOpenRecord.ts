@@ -13,7 +13,16 @@ const DETAIL_ROUTES = {
   resource: 'GuideReader',
 } as const satisfies Record<RecordKind, keyof RootStackParamList>;
 
+/** Pushes a record's screen, so that Back returns to a previous record of the same kind. */
 export function useOpenRecord(): (reference: RecordReference) => void {
   const navigation = useNavigation<RootNavigation>();
-  return useCallback(({kind, id}) => navigation.navigate(DETAIL_ROUTES[kind], {id}), [navigation]);
+  return useCallback(
+    ({kind, id}) => {
+      // The first tap of a double tap removes the focus, so the second pushes nothing.
+      if (navigation.isFocused()) {
+        navigation.push(DETAIL_ROUTES[kind], {id});
+      }
+    },
+    [navigation],
+  );
 }

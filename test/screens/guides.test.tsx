@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
 import {en} from '../../src/i18n/locales/en';
@@ -7,9 +7,14 @@ import {renderApp} from '../support/renderApp';
 import {openSearchResult, pressCard} from '../support/search';
 import {pressButton} from '../support/userActions';
 
-const TABLE_HTML =
-  '<table><thead><tr><th>Level</th><th>Council</th></tr></thead>' +
-  '<tbody><tr><td>Matric</td><td><a href="https://example.org/">Umalusi</a></td></tr></tbody></table>';
+function buildTable(columnCount: number) {
+  const headerCells = '<th>Level</th>'.repeat(columnCount);
+  const link = '<a href="https://example.org/">Umalusi</a>';
+  return `<table><thead><tr>${headerCells}</tr></thead><tbody><tr><td>Matric</td><td>${link}</td></tr></tbody></table>`;
+}
+
+const NARROW_TABLE = buildTable(2);
+const WIDE_TABLE = buildTable(4);
 
 const openUrl = jest.mocked(Linking.openURL);
 
@@ -38,7 +43,8 @@ it('shows the text with its topic, reading time and source', async () => {
 
 it.each([
   ['paragraph', '<p>Ask <a href="https://example.org/">Umalusi</a> first.</p>'],
-  ['table', TABLE_HTML],
+  ['narrow table', NARROW_TABLE],
+  ['wide table', WIDE_TABLE],
 ])('opens a link in a %s', async (_location, body) => {
   await openGuide(body);
 
@@ -62,18 +68,27 @@ it('renders no image', async () => {
   expect(screen.queryByLabelText('Campus')).toBeNull();
 });
 
-it('opens a table in the web view', async () => {
-  await openGuide(TABLE_HTML);
+it('shows the cells of a narrow table in the text', async () => {
+  await openGuide(NARROW_TABLE);
 
-  await pressCard('Level · Council');
+  expect(screen.getByText('Matric')).toBeVisible();
+});
 
-  expect(await screen.findByLabelText('Table')).toHaveTextContent(TABLE_HTML, {exact: false});
+it.each([
+  ['narrow', 'Full screen', NARROW_TABLE],
+  ['wide', 'View the table', WIDE_TABLE],
+])('opens a %s table in the web view from "%s"', async (_width, label, tableHtml) => {
+  await openGuide(tableHtml);
+
+  await pressCard(label);
+
+  expect(await screen.findByLabelText('Table')).toHaveTextContent(tableHtml, {exact: false});
 });
 
 it('keeps markup in a table cell escaped', async () => {
   await openGuide('<table><tr><td>&lt;b&gt;</td></tr></table>');
 
-  await pressCard('View the table');
+  await pressButton('Full screen');
 
   expect(await screen.findByLabelText('Table')).toHaveTextContent(/<td>&#x3C;b&#x3E;<\/td>/);
 });
@@ -82,6 +97,19 @@ it('returns from a related guide to the first guide', async () => {
   await openGuide('<p>There are three.</p>');
   await pressCard('Exam tips');
   expect(await screen.findByText('Sleep well.')).toBeVisible();
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('There are three.')).toBeVisible();
+});
+
+it('opens one screen on a double tap', async () => {
+  await openGuide('<p>There are three.</p>');
+  const relatedGuide = screen.getByText('Exam tips');
+  await act(async () => {
+    fireEvent.press(relatedGuide);
+    fireEvent.press(relatedGuide);
+  });
 
   await pressButton('Back');
 

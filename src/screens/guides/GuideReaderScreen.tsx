@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import type {TFunction} from 'i18next';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -17,8 +16,9 @@ import {HtmlContent} from '../../containers/HtmlContent';
 import {RecordGate} from '../../containers/RecordGate';
 import {Screen} from '../../containers/Screen';
 import {estimateReadingMinutes, selectRelatedGuides} from '../../domain/guides';
+import {useOpenRecord} from '../../hooks/useOpenRecord';
 import {joinDetails} from '../../i18n/format';
-import type {RootNavigation, RootScreenProps} from '../../navigation/types';
+import type {RootScreenProps} from '../../navigation/types';
 import {useAppSelector} from '../../store/hooks';
 import {selectRole} from '../../store/profile';
 import {TOPIC_APPEARANCE} from '../../theme/appearance';
@@ -29,7 +29,7 @@ function formatReadingTime(guide: Resource, t: TFunction): string {
 
 function RelatedGuides({guides}: {guides: Resource[]}): ReactNode {
   const {t} = useTranslation();
-  const navigation = useNavigation<RootNavigation>();
+  const openRecord = useOpenRecord();
   if (guides.length === 0) {
     return null;
   }
@@ -43,7 +43,7 @@ function RelatedGuides({guides}: {guides: Resource[]}): ReactNode {
             leading={<IconTile {...TOPIC_APPEARANCE[guide.topic]} size={40} />}
             title={guide.title}
             subtitle={formatReadingTime(guide, t)}
-            onPress={() => navigation.push('GuideReader', {id: guide.id})}
+            onPress={() => openRecord({kind: 'resource', id: guide.id})}
           />
         ))}
       </RowGroup>
