@@ -41,5 +41,9 @@ for (const [name, title] of [
     await app.openApp();
     await openSearchResult(app, t, title);
     await captureScreen(`bursary-${name}`);
+    await app
+      .findText(new RegExp(`^${t('catalogue.source', {note: ''})}`))
+      .scrollIntoViewIfNeeded();
+    await captureScreen(`bursary-${name}-source`);
   });
 }

@@ -3,6 +3,7 @@ import {weakMapMemoize} from '@reduxjs/toolkit';
 import type {Bursary, StudyField, StudyLevel} from '../api/types';
 import {getExpectedClosingDate, getWindowStatus, isClosingSoon} from './applicationWindow';
 import {countDaysBetween, type IsoDate} from './dates';
+import {GUIDE_IDS} from './guideIds';
 
 const MAY_BE_OPEN_DAYS = 60;
 const SECTION_NAMES = ['current', 'mayBeOpen', 'closed', 'undated'] as const;
@@ -69,4 +70,13 @@ export function groupBursaries(bursaries: readonly Bursary[], today: IsoDate): B
       .filter(({sortKey}) => sortKey.sectionName === name)
       .map(({bursary}) => bursary),
   })).filter(section => section.bursaries.length > 0);
+}
+
+/** NSFAS has its own guide. The general one supplements a bursary whose facts are incomplete. */
+export function getBursaryGuideId(bursary: Bursary): string | null {
+  if (bursary.isFeatured && bursary.title.includes('NSFAS')) {
+    return GUIDE_IDS.nsfas;
+  }
+  const isComplete = bursary.eligibility !== null && bursary.documents.length > 0;
+  return isComplete ? null : GUIDE_IDS.applyingForBursaries;
 }

@@ -1,5 +1,6 @@
 /** The starter guides that screens link to. The server derives each id from the guide's file name. */
 export const GUIDE_IDS = {
+  applyingForBursaries: 'ad221500-525d-5f6e-8377-05d1399ac76e',
   nsfas: '7e71177d-f372-5988-b227-5470fda340bb',
   cao: '396fff0d-e21c-5d14-bcfe-b574d0a8c3a1',
   nbts: '098c5451-5a28-5839-beca-435c73368166',

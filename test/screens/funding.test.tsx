@@ -17,9 +17,16 @@ import {
 
 const SEARCH_LABEL = 'Search bursaries and funders';
 const NSFAS_GUIDE = buildResource({id: GUIDE_IDS.nsfas, title: 'How to apply for NSFAS'});
+const GENERAL_GUIDE = buildResource({
+  id: GUIDE_IDS.applyingForBursaries,
+  title: 'Apply for bursaries',
+});
 
 async function openFunding(bursaries: Bursary[], options?: RenderOptions) {
-  const context = await renderApp({catalogue: {bursaries, resources: [NSFAS_GUIDE]}, ...options});
+  const context = await renderApp({
+    catalogue: {bursaries, resources: [NSFAS_GUIDE, GENERAL_GUIDE]},
+    ...options,
+  });
   await openTab('Funding');
   await screen.findByText(/^\d+ bursar/);
   return context;
@@ -177,13 +184,24 @@ describe('Bursary detail', () => {
     expect(openUrl).toHaveBeenCalledWith('https://example.org/apply');
   });
 
-  it.each([
-    ['NSFAS Bursary', 1],
-    ['Karoo Bursary', 0],
-  ])('links the featured %s to %i NSFAS guide', async (title, expectedCount) => {
-    await openBursary({title, isFeatured: true});
+  it.each<[Partial<Bursary>, string[]]>([
+    [{title: 'NSFAS Bursary', isFeatured: true}, [NSFAS_GUIDE.title]],
+    [{eligibility: null}, [GENERAL_GUIDE.title]],
+    [{documents: []}, [GENERAL_GUIDE.title]],
+    [{isFeatured: true}, []],
+  ])('links a bursary with %j to the guides %j', async (overrides, expectedTitles) => {
+    await openBursary({...FULL_FACTS, ...overrides});
 
-    expect(screen.queryAllByText(NSFAS_GUIDE.title)).toHaveLength(expectedCount);
+    expect(listTexts(/apply for/i)).toEqual(expectedTitles);
+  });
+
+  it.each([
+    [true, ['Confirm with the funder']],
+    [false, []],
+  ])('with needsConfirmation %s shows the warnings %j', async (needsConfirmation, expected) => {
+    await openBursary({needsConfirmation});
+
+    expect(listTexts(/^Confirm with/)).toEqual(expected);
   });
 
   it('shares the facts with their link and source', async () => {

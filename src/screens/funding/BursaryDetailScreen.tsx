@@ -12,15 +12,14 @@ import {RecordHeading} from '../../components/RecordHeading';
 import {ScrollBody} from '../../components/ScrollBody';
 import {SourceNote} from '../../components/SourceNote';
 import {TitledCard} from '../../components/TitledCard';
-import {RecordCard} from '../../containers/recordCards/RecordCard';
 import {RecordGate} from '../../containers/RecordGate';
 import {SaveButton} from '../../containers/SaveButton';
 import {Screen} from '../../containers/Screen';
 import {TrackButton} from '../../containers/TrackButton';
 import {useToday} from '../../context/TodayContext';
-import {GUIDE_IDS} from '../../domain/guideIds';
 import {useShareText} from '../../hooks/useShareText';
 import type {RootScreenProps} from '../../navigation/types';
+import {BursaryGuide} from './BursaryGuide';
 import {BursaryLinks} from './BursaryLinks';
 import {formatBursaryMessage, listConditions, listCoverageFacts} from './bursaryText';
 
@@ -66,9 +65,7 @@ function BursaryDetail({bursary}: {bursary: Bursary}): ReactNode {
             <IconList icon="file-document-outline" items={bursary.documents} />
           </TitledCard>
         )}
-        {bursary.isFeatured && bursary.title.includes('NSFAS') && (
-          <RecordCard kind="resource" id={GUIDE_IDS.nsfas} />
-        )}
+        <BursaryGuide bursary={bursary} />
         <SourceNote record={bursary} />
       </ScrollBody>
     </Screen>
