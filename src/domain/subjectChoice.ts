@@ -3,16 +3,15 @@ import type {Course, StudyField, SubjectCode, SubjectGroup} from '../api/types';
 import {isUndergraduateCourse} from './eligibility';
 import {acceptsSubject, selectMissingGroups} from './subjectMatching';
 
-/** `courseCount` courses need one of `subjectCodes`. */
+/** Each of `courses` needs one of `subjectCodes`. */
 export interface SubjectNeed {
   subjectCodes: SubjectCode[];
-  courseCount: number;
+  courses: Course[];
 }
 
 export interface CourseAvailability {
-  openCount: number;
+  openCourses: Course[];
   totalCount: number;
-  closedCourses: Course[];
   /** The subjects whose absence closes courses, most common first. */
   missingSubjects: SubjectNeed[];
 }
@@ -21,7 +20,7 @@ export interface FieldAvailability extends CourseAvailability {
   field: StudyField;
 }
 
-export interface SubjectChoiceAnalysis extends CourseAvailability {
+interface SubjectChoiceAnalysis extends CourseAvailability {
   /** The fields that have undergraduate courses, largest first. */
   fields: FieldAvailability[];
 }
@@ -70,24 +69,28 @@ function listCourseNeeds(
   }));
 }
 
-function countNeeds(courseNeeds: CourseNeeds[]): SubjectNeed[] {
+function groupByNeed(courseNeeds: CourseNeeds[]): SubjectNeed[] {
   const needsByKey = new Map<string, SubjectNeed>();
-  courseNeeds.forEach(({needs}) =>
+  courseNeeds.forEach(({course, needs}) =>
     needs.forEach(({key, subjectCodes}) => {
-      needsByKey.set(key, {subjectCodes, courseCount: (needsByKey.get(key)?.courseCount ?? 0) + 1});
+      const need = needsByKey.get(key) ?? {subjectCodes, courses: []};
+      need.courses.push(course);
+      needsByKey.set(key, need);
     }),
   );
-  return [...needsByKey.values()].sort((left, right) => right.courseCount - left.courseCount);
+  return [...needsByKey.values()].sort((left, right) => right.courses.length - left.courses.length);
 }
 
 function summariseAvailability(courseNeeds: CourseNeeds[]): CourseAvailability {
-  const closedNeeds = courseNeeds.filter(({needs}) => needs.length > 0);
   return {
-    openCount: courseNeeds.length - closedNeeds.length,
+    openCourses: courseNeeds.filter(({needs}) => needs.length === 0).map(({course}) => course),
     totalCount: courseNeeds.length,
-    closedCourses: closedNeeds.map(({course}) => course),
-    missingSubjects: countNeeds(closedNeeds),
+    missingSubjects: groupByNeed(courseNeeds),
   };
+}
+
+export function getOpenFraction({openCourses, totalCount}: CourseAvailability): number {
+  return totalCount === 0 ? 0 : openCourses.length / totalCount;
 }
 
 /** Which undergraduate courses stay open with `subjectCodes`, overall and per field. */
@@ -109,6 +112,6 @@ export function analyseSubjectChoice(
 }
 
 /** The subjects, other than Life Orientation, that undergraduate `courses` need, most common first. */
-export function countRequiredSubjects(courses: readonly Course[]): SubjectNeed[] {
-  return countNeeds(listCourseNeeds(courses, []));
+export function listRequiredSubjects(courses: readonly Course[]): SubjectNeed[] {
+  return groupByNeed(listCourseNeeds(courses, []));
 }

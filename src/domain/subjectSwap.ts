@@ -4,6 +4,9 @@ import {createChosenSet} from './subjectChoice';
 import {acceptsSubject, selectMissingGroups} from './subjectMatching';
 import {areSubjectsExclusive, isElective, isMathematics} from './subjects';
 
+// A smaller gain does not justify dropping a subject that the learner chose.
+const MIN_GAIN_FRACTION = 0.02;
+
 export interface SubjectSwap {
   removedSubjectCode: SubjectCode;
   addedSubjectCode: SubjectCode;
@@ -125,4 +128,9 @@ export function findBestSubjectSwap(
     code === bestSwap.removedSubjectCode ? bestSwap.addedSubjectCode : code,
   );
   return {...bestSwap, fieldChanges: listFieldChanges(batches, subjectCodes, swappedCodes)};
+}
+
+/** `totalCount` is the number of undergraduate courses. */
+export function isSwapSignificant(swap: Pick<SubjectSwap, 'netGain'>, totalCount: number): boolean {
+  return swap.netGain >= totalCount * MIN_GAIN_FRACTION;
 }

@@ -1,5 +1,5 @@
 import type {StudyField, SubjectCode} from '../../src/api/types';
-import {analyseSubjectChoice, countRequiredSubjects} from '../../src/domain/subjectChoice';
+import {analyseSubjectChoice, listRequiredSubjects} from '../../src/domain/subjectChoice';
 import {findBestSubjectSwap} from '../../src/domain/subjectSwap';
 import {buildCourse} from '../factories/catalogue';
 
@@ -13,20 +13,17 @@ function buildFieldCourse(field: StudyField, ...groups: SubjectCode[][]) {
 }
 
 describe('analyseSubjectChoice', () => {
-  it('counts open courses per field, largest field first', () => {
-    const closedCourse = buildFieldCourse('science', ['MATH']);
-    const courses = [
-      buildFieldCourse('law'),
-      closedCourse,
-      buildFieldCourse('science', ['MATH', 'MATH_LIT']),
-    ];
+  it('lists open courses per field, largest field first', () => {
+    const lawCourse = buildFieldCourse('law');
+    const scienceCourse = buildFieldCourse('science', ['MATH', 'MATH_LIT']);
+    const courses = [lawCourse, buildFieldCourse('science', ['MATH']), scienceCourse];
 
     expect(analyseSubjectChoice(courses, CHOICE)).toMatchObject({
-      openCount: 2,
+      openCourses: [lawCourse, scienceCourse],
       totalCount: 3,
       fields: [
-        {field: 'science', openCount: 1, totalCount: 2, closedCourses: [closedCourse]},
-        {field: 'law', openCount: 1, totalCount: 1, closedCourses: []},
+        {field: 'science', openCourses: [scienceCourse], totalCount: 2},
+        {field: 'law', openCourses: [lawCourse], totalCount: 1},
       ],
     });
   });
@@ -38,13 +35,15 @@ describe('analyseSubjectChoice', () => {
     ];
 
     expect(analyseSubjectChoice(courses, CHOICE).fields[0]?.missingSubjects).toEqual([
-      {subjectCodes: ['MATH'], courseCount: 2},
-      {subjectCodes: ['PHYS_SCI'], courseCount: 1},
+      {subjectCodes: ['MATH'], courses},
+      {subjectCodes: ['PHYS_SCI'], courses: [courses[0]]},
     ]);
   });
 
   it('treats Life Orientation as chosen', () => {
-    expect(analyseSubjectChoice([buildFieldCourse('law', ['LO'])], CHOICE).openCount).toBe(1);
+    expect(
+      analyseSubjectChoice([buildFieldCourse('law', ['LO'])], CHOICE).openCourses,
+    ).toHaveLength(1);
   });
 
   it('ignores courses that are not undergraduate', () => {
@@ -52,22 +51,20 @@ describe('analyseSubjectChoice', () => {
   });
 });
 
-describe('countRequiredSubjects', () => {
+describe('listRequiredSubjects', () => {
   it('merges groups that differ only in order', () => {
     const courses = [
       buildFieldCourse('finance', ['MATH', 'ACC']),
       buildFieldCourse('finance', ['ACC', 'MATH']),
     ];
 
-    expect(countRequiredSubjects(courses)).toEqual([
-      {subjectCodes: ['ACC', 'MATH'], courseCount: 2},
-    ]);
+    expect(listRequiredSubjects(courses)).toEqual([{subjectCodes: ['ACC', 'MATH'], courses}]);
   });
 
   it('omits a group that another group of the course implies', () => {
     const course = buildFieldCourse('finance', ['MATH', 'ACC'], ['MATH'], ['MATH']);
 
-    expect(countRequiredSubjects([course])).toEqual([{subjectCodes: ['MATH'], courseCount: 1}]);
+    expect(listRequiredSubjects([course])).toEqual([{subjectCodes: ['MATH'], courses: [course]}]);
   });
 });
 

@@ -16,7 +16,6 @@ const CATALOGUE = {
     buildCareer({title: 'Plumber', qualifications: 'An apprenticeship and a trade test.'}),
   ],
 };
-const ONE_OPEN = 'University courses open: 1 of 2';
 
 async function openSubjectChoice(options: RenderOptions = {}) {
   const actions = [saveSubjectChoice(buildChosenSubjects())];
@@ -44,7 +43,7 @@ it('keeps the chosen subjects after a restart', async () => {
   await pressButton('Subject choice');
 
   expect(await screen.findByRole('checkbox', {name: 'History'})).toBeChecked();
-  expect(screen.getByText(ONE_OPEN)).toBeVisible();
+  expect(screen.getByText('50% of university courses stay open')).toBeVisible();
 });
 
 it('does not accept Technical Mathematics for Mathematics', async () => {
@@ -79,7 +78,16 @@ it('applies the best swap', async () => {
 
   await pressButton('Make this swap');
 
-  expect(screen.getByText('University courses open: 2 of 2')).toBeVisible();
+  expect(screen.getByText('100% of university courses stay open')).toBeVisible();
+});
+
+it('does not offer a swap that gains under 2% of the courses', async () => {
+  const openCourses = Array.from({length: 50}, () => buildCourse({field: 'law'}));
+
+  await openSubjectChoice({catalogue: {courses: [SCIENCE_COURSE, ...openCourses]}});
+
+  expect(screen.getByText(/would add only 1 course overall/)).toBeVisible();
+  expect(screen.queryByRole('button', {name: 'Make this swap'})).toBeNull();
 });
 
 it('undoes a swap', async () => {
@@ -91,13 +99,13 @@ it('undoes a swap', async () => {
   expect(screen.getByRole('radio', {name: 'Maths Lit'})).toBeChecked();
 });
 
-it('shares the subjects with the open count and its caveat', async () => {
+it('shares the subjects with the open percentage and its caveat', async () => {
   const {services} = await openSubjectChoice();
 
   await pressButton('Share');
 
   expect(services.shareSheet.messages[0]).toMatch(
-    /Mathematical Literacy.*Life Orientation.*1 of 2.*marks still count/s,
+    /Mathematical Literacy.*Life Orientation.*50% of university courses.*marks still count/s,
   );
 });
 

@@ -3,21 +3,21 @@ import {useTranslation} from 'react-i18next';
 
 import {AppText} from '../../components/AppText';
 import {ProgressBar} from '../../components/ProgressBar';
-import type {CourseAvailability} from '../../domain/subjectChoice';
-import {formatOpenTotal} from './subjectChoiceText';
+import {getOpenFraction, type CourseAvailability} from '../../domain/subjectChoice';
 
-export function OpenTotal({availability}: {availability: CourseAvailability}): ReactNode {
+interface OpenTotalProps {
+  label: string;
+  availability: CourseAvailability;
+}
+
+export function OpenTotal({label, availability}: OpenTotalProps): ReactNode {
   const {t} = useTranslation();
-  const label = formatOpenTotal(availability, t);
   return (
     <>
       <AppText variant="bodyStrong" aria-live="polite">
         {label}
       </AppText>
-      <ProgressBar
-        label={label}
-        fraction={availability.openCount / Math.max(1, availability.totalCount)}
-      />
+      <ProgressBar label={label} fraction={getOpenFraction(availability)} />
       <AppText variant="caption" tone="neutral">
         {t('subjectChoice.results.bySubject')}
       </AppText>

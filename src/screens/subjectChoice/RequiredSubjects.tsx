@@ -12,12 +12,12 @@ import {
   listChosenCodes,
   type ChosenSubjects,
 } from '../../domain/chosenSubjects';
-import {analyseSubjectChoice, countRequiredSubjects} from '../../domain/subjectChoice';
+import {analyseSubjectChoice, listRequiredSubjects} from '../../domain/subjectChoice';
 import {joinDetails} from '../../i18n/format';
 import {layout} from '../../theme';
 import {CourseFractionRow} from './CourseFractionRow';
 import {OpenTotal} from './OpenTotal';
-import {groupClosedCourses, groupCoursesByNeed} from './subjectChoiceText';
+import {groupNeedsByLabel} from './subjectChoiceText';
 import {useOpenCourseList} from './useOpenCourseList';
 
 /** The subjects that undergraduate `courses` need, compared with the learner's choice. */
@@ -30,11 +30,11 @@ export function RequiredSubjects({
 }): ReactNode {
   const {t} = useTranslation();
   const openCourseList = useOpenCourseList();
-  const needGroups = groupCoursesByNeed(courses, countRequiredSubjects, t);
+  const needGroups = groupNeedsByLabel(listRequiredSubjects(courses), t);
   const analysis = hasCompulsorySubjects(choice)
     ? analyseSubjectChoice(courses, listChosenCodes(choice))
     : null;
-  const closedGroups = analysis ? groupClosedCourses(analysis.closedCourses, choice, t) : [];
+  const closedGroups = groupNeedsByLabel(analysis?.missingSubjects ?? [], t);
 
   if (needGroups.length === 0) {
     return <Notice tone="info" message={t('subjectChoice.target.noNeeds')} />;
@@ -43,7 +43,13 @@ export function RequiredSubjects({
     <>
       {analysis && (
         <Card style={layout.tightStack}>
-          <OpenTotal availability={analysis} />
+          <OpenTotal
+            label={t('subjectChoice.results.total', {
+              open: analysis.openCourses.length,
+              total: analysis.totalCount,
+            })}
+            availability={analysis}
+          />
         </Card>
       )}
       <SectionHeader title={t('subjectChoice.target.needs')} />

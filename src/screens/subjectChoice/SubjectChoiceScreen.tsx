@@ -18,7 +18,7 @@ import {selectSubjectChoice} from '../../store/subjectChoice';
 import {Explanations} from './Explanations';
 import {FieldList} from './FieldList';
 import {OpenTotal} from './OpenTotal';
-import {formatShareText} from './subjectChoiceText';
+import {formatOpenPercent, formatSubjectChoiceMessage} from './subjectChoiceText';
 import {SubjectForm} from './SubjectForm';
 import {SwapNotice} from './SwapNotice';
 import {TargetPicker, type Target} from './TargetPicker';
@@ -53,7 +53,9 @@ export function SubjectChoiceScreen({
           <IconButton
             icon="share-variant-outline"
             label={t('common.share')}
-            onPress={() => shareText(formatShareText(listChosenCodes(choice), analysis, t))}
+            onPress={() =>
+              shareText(formatSubjectChoiceMessage(listChosenCodes(choice), analysis, t))
+            }
           />
         )
       }
@@ -67,7 +69,7 @@ export function SubjectChoiceScreen({
       }
       footer={
         direction === 'subjects' ? (
-          analysis && <OpenTotal availability={analysis} />
+          analysis && <OpenTotal label={formatOpenPercent(analysis, t)} availability={analysis} />
         ) : (
           <Button label={t('subjectChoice.target.edit')} onPress={() => setDirection('subjects')} />
         )
@@ -85,12 +87,12 @@ export function SubjectChoiceScreen({
                 <SubjectForm choice={choice} />
                 {analysis ? (
                   <>
-                    <SwapNotice courses={catalogue.courses} choice={choice} />
-                    <FieldList
+                    <SwapNotice
                       courses={catalogue.courses}
                       choice={choice}
-                      fields={analysis.fields}
+                      totalCount={analysis.totalCount}
                     />
+                    <FieldList fields={analysis.fields} />
                   </>
                 ) : (
                   <Notice tone="info" message={t('subjectChoice.results.prompt')} />

@@ -12,20 +12,21 @@ import {
   listChosenCodes,
   type ChosenSubjects,
 } from '../../domain/chosenSubjects';
-import {findBestSubjectSwap, type SubjectSwap} from '../../domain/subjectSwap';
+import {findBestSubjectSwap, isSwapSignificant, type SubjectSwap} from '../../domain/subjectSwap';
 import {formatList} from '../../i18n/format';
 import {useAppDispatch} from '../../store/hooks';
 import {saveSubjectChoice} from '../../store/subjectChoice';
 
 const MAX_NAMED_GAIN_COUNT = 2;
 
-export function SwapNotice({
-  courses,
-  choice,
-}: {
+interface SwapNoticeProps {
   courses: Course[];
   choice: ChosenSubjects;
-}): ReactNode {
+  /** The number of undergraduate `courses`. */
+  totalCount: number;
+}
+
+export function SwapNotice({courses, choice, totalCount}: SwapNoticeProps): ReactNode {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
@@ -48,6 +49,21 @@ export function SwapNotice({
 
   const addedName = t(`subjects.${swap.addedSubjectCode}`);
   const removedName = t(`subjects.${swap.removedSubjectCode}`);
+  if (!isSwapSignificant(swap, totalCount)) {
+    return (
+      <Notice
+        tone="success"
+        icon="check-circle-outline"
+        title={t('subjectChoice.swap.minorTitle')}
+        message={t('subjectChoice.swap.minor', {
+          added: addedName,
+          removed: removedName,
+          count: swap.netGain,
+        })}
+      />
+    );
+  }
+
   const gains = swap.fieldChanges.filter(({netGain}) => netGain > 0).slice(0, MAX_NAMED_GAIN_COUNT);
   const losses = swap.fieldChanges.filter(({netGain}) => netGain < 0);
 

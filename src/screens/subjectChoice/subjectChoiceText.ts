@@ -1,16 +1,16 @@
 import type {TFunction} from 'i18next';
 
 import type {Course, SubjectCode} from '../../api/types';
-import {listChosenCodes, type ChosenSubjects} from '../../domain/chosenSubjects';
 import {
-  analyseSubjectChoice,
   createChosenSet,
+  getOpenFraction,
   type CourseAvailability,
   type SubjectNeed,
 } from '../../domain/subjectChoice';
 import {formatSubjectGroup} from '../../i18n/admissionText';
+import {formatBulletList, joinParagraphs} from '../../i18n/shareMessage';
 
-export interface NeedGroup {
+interface NeedGroup {
   subjectLabel: string;
   courses: Course[];
 }
@@ -22,57 +22,32 @@ export function formatSubjectNeed({subjectCodes}: SubjectNeed, t: TFunction): st
   );
 }
 
-/**
- * Groups `courses` by each need that `listNeeds` returns, largest group first. The key is the
- * label, since different language groups all read "Another language".
- */
-export function groupCoursesByNeed(
-  courses: Course[],
-  listNeeds: (courses: Course[]) => SubjectNeed[],
-  t: TFunction,
-): NeedGroup[] {
-  const labelsByCodes = new Map(
-    listNeeds(courses).map(need => [need.subjectCodes.join(), formatSubjectNeed(need, t)]),
-  );
-  const coursesByLabel = new Map<string, Set<Course>>();
-  for (const course of courses) {
-    for (const {subjectCodes} of listNeeds([course])) {
-      const label = labelsByCodes.get(subjectCodes.join())!;
-      coursesByLabel.set(label, (coursesByLabel.get(label) ?? new Set<Course>()).add(course));
-    }
+/** Largest group first. Different language groups merge, since all read "Another language". */
+export function groupNeedsByLabel(needs: SubjectNeed[], t: TFunction): NeedGroup[] {
+  const coursesByLabel = new Map<string, Course[]>();
+  for (const need of needs) {
+    const label = formatSubjectNeed(need, t);
+    coursesByLabel.set(label, [...(coursesByLabel.get(label) ?? []), ...need.courses]);
   }
   return [...coursesByLabel]
-    .map(([subjectLabel, courseSet]) => ({subjectLabel, courses: [...courseSet]}))
+    .map(([subjectLabel, courses]) => ({subjectLabel, courses: [...new Set(courses)]}))
     .sort((left, right) => right.courses.length - left.courses.length);
 }
 
-export function groupClosedCourses(
-  courses: Course[],
-  choice: ChosenSubjects,
-  t: TFunction,
-): NeedGroup[] {
-  const chosenCodes = listChosenCodes(choice);
-  return groupCoursesByNeed(
-    courses,
-    subset => analyseSubjectChoice(subset, chosenCodes).missingSubjects,
-    t,
-  );
+export function formatOpenPercent(availability: CourseAvailability, t: TFunction): string {
+  return t('subjectChoice.results.percent', {
+    percent: Math.round(100 * getOpenFraction(availability)),
+  });
 }
 
-export function formatOpenTotal({openCount, totalCount}: CourseAvailability, t: TFunction): string {
-  return t('subjectChoice.results.total', {open: openCount, total: totalCount});
-}
-
-export function formatShareText(
+export function formatSubjectChoiceMessage(
   chosenCodes: SubjectCode[],
   availability: CourseAvailability,
   t: TFunction,
 ): string {
-  return [
-    t('subjectChoice.share.subjects'),
-    ...[...createChosenSet(chosenCodes)].map(code => `• ${t(`subjects.${code}`)}`),
-    '',
-    formatOpenTotal(availability, t),
+  const subjectNames = [...createChosenSet(chosenCodes)].map(code => t(`subjects.${code}`));
+  return joinParagraphs(formatBulletList(t('subjectChoice.share.subjects'), subjectNames), [
+    formatOpenPercent(availability, t),
     t('subjectChoice.results.marksCount'),
-  ].join('\n');
+  ]);
 }
