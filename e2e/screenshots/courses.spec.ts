@@ -22,6 +22,26 @@ test('course detail with marks', async ({app, t, captureScreen}) => {
   }
 });
 
+test('course detail with overlapping subject groups', async ({app, t, captureScreen}) => {
+  await app.openApp({marks: TYPICAL_MARKS});
+  await app.openTab(t('common.tabs.Explore'));
+  for (const [screenshotName, courseName, institutionName] of [
+    ['any-two', 'Bachelor of Commerce in Tourism', 'University of Venda'],
+    ['two-minimums', 'Forensic Accountancy', 'North-West University'],
+    ['unconfirmed', 'Bachelor of Commerce in Accounting', 'Sol Plaatje'],
+  ] as const) {
+    await openExploreRecord(app, t, 'course', courseName, institutionName);
+    await scrollToText(app, t('courses.requirements.actual'));
+    await captureScreen(`course-${screenshotName}`);
+    await app.pressButton(t('compare.title'));
+    await app.pressButton(t('common.back'));
+  }
+  await captureScreen('explore-unconfirmed');
+  await app.pressButton(t('compare.titleWithCount', {courseCount: 3}));
+  await scrollToText(app, t('compare.rows.score'));
+  await captureScreen('compare-overlapping-groups');
+});
+
 test('course detail without marks', async ({app, t, captureScreen}) => {
   await app.openApp();
   await app.openTab(t('common.tabs.Explore'));

@@ -15,7 +15,7 @@ export const APS_SUBJECT_COUNT = 6;
 /** The lowest percentage of achievement levels 1 to 7. */
 const LEVEL_MINIMUM_PERCENTS = [0, 30, 40, 50, 60, 70, 80];
 
-export interface Aps {
+interface Aps {
   total: number;
   isComplete: boolean;
   /** The subjects in `total`, highest mark first. */
@@ -31,7 +31,7 @@ export type ApsWarning =
 
 export type PercentError = 'empty' | 'notNumber' | 'notInteger' | 'outOfRange';
 
-export type ParsedPercent = {percent: number; error: null} | {percent: null; error: PercentError};
+type ParsedPercent = {percent: number; error: null} | {percent: null; error: PercentError};
 
 export function getAchievementLevel(percent: number): number {
   return LEVEL_MINIMUM_PERCENTS.filter(minimumPercent => percent >= minimumPercent).length;

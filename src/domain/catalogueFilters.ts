@@ -12,9 +12,10 @@ import type {
   StudyField,
 } from '../api/types';
 import type {Catalogue} from './catalogue';
-import type {Eligibility} from './eligibility';
+import type {EligibilityByCourseId} from './eligibility';
+import {isCourseQualified} from './qualifiedCourses';
 
-export interface InstitutionFilters {
+interface InstitutionFilters {
   institutionId?: string | null;
   institutionType?: InstitutionType | null;
   province?: Province | null;
@@ -54,7 +55,7 @@ export function filterCourses(
   catalogue: Pick<Catalogue, 'institutions'>,
   courses: readonly Course[],
   filters: CourseFilters,
-  eligibilityByCourseId: ReadonlyMap<string, Eligibility> | null = null,
+  eligibilityByCourseId: EligibilityByCourseId | null = null,
 ): Course[] {
   const {field, qualType, isQualified, institutionId, institutionType, province, country} = filters;
   const institutionIds =
@@ -66,7 +67,7 @@ export function filterCourses(
       (!field || course.field === field) &&
       (!qualType || course.qualType === qualType) &&
       (!institutionIds || institutionIds.has(course.institutionId)) &&
-      (!isQualified || eligibilityByCourseId?.get(course.id)?.status === 'qualified'),
+      (!isQualified || isCourseQualified(course, eligibilityByCourseId)),
   );
 }
 

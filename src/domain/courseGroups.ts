@@ -2,7 +2,8 @@
 import type {Course} from '../api/types';
 import {getMaximumScore} from './admissionScore';
 import {type AlternativeCourses, selectAlternativeCourses} from './alternatives';
-import type {Eligibility} from './eligibility';
+import type {Eligibility, EligibilityByCourseId} from './eligibility';
+import {isCourseQualified} from './qualifiedCourses';
 import type {Mark} from './subjects';
 
 export interface CourseGroups extends AlternativeCourses {
@@ -21,8 +22,6 @@ export const COURSE_GROUP_NAMES: CourseGroupName[] = [
 export const COURSE_ORDERS = ['closestMatch', 'largestMargin', 'name'] as const;
 
 export type CourseOrder = (typeof COURSE_ORDERS)[number];
-
-type EligibilityByCourseId = ReadonlyMap<string, Eligibility>;
 
 /** Dozens of colleges offer the same programme, so every name is listed once before any repeats. */
 function interleaveByName(courses: readonly Course[]): Course[] {
@@ -44,7 +43,7 @@ export function groupCourses(
   const alternatives = selectAlternativeCourses(courses, marks);
   return {
     ...alternatives,
-    qualified: courses.filter(({id}) => eligibilityByCourseId.get(id)?.status === 'qualified'),
+    qualified: courses.filter(course => isCourseQualified(course, eligibilityByCourseId)),
     noApsRoutes: interleaveByName(alternatives.noApsRoutes),
   };
 }

@@ -60,6 +60,19 @@ export interface Eligibility {
   unmetRequirements: CheckedRequirement[];
 }
 
+export type EligibilityByCourseId = ReadonlyMap<string, Eligibility>;
+
+/** The fields of a course that state its requirements on marks. */
+export type AdmissionRules = Pick<
+  Course,
+  | 'qualType'
+  | 'scoringMethod'
+  | 'minAps'
+  | 'minApsWithMathsLiteracy'
+  | 'minApsWithTechnicalMaths'
+  | 'requiredSubjects'
+>;
+
 /** Shared by the TVET, postgraduate and MBA courses, which have no requirement on marks. */
 const UNASSESSED_ELIGIBILITY: Eligibility = {
   status: 'checkInstitution',
@@ -92,7 +105,10 @@ export function isUndergraduateCourse(course: Pick<Course, 'qualType'>): boolean
   return Boolean(REQUIRED_PASS_TYPES[course.qualType]);
 }
 
-export function getMinimumScore(course: Course, marksBySubject: MarksBySubject): number | null {
+export function getMinimumScore(
+  course: AdmissionRules,
+  marksBySubject: MarksBySubject,
+): number | null {
   if (course.minAps === null) {
     return null;
   }
@@ -106,7 +122,7 @@ export function getMinimumScore(course: Course, marksBySubject: MarksBySubject):
 }
 
 /** The course's own groups, and its scoring method's Life Orientation minimum. */
-export function listSubjectGroups(course: Course): readonly SubjectGroup[] {
+export function listSubjectGroups(course: AdmissionRules): readonly SubjectGroup[] {
   const minPercent = SCORING_METHODS[course.scoringMethod]?.minLifeOrientationPercent;
   if (minPercent === undefined) {
     return course.requiredSubjects;

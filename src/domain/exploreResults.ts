@@ -11,7 +11,8 @@ import {
   sortInstitutionsByType,
   type CourseFilters,
 } from './catalogueFilters';
-import {isUndergraduateCourse, type Eligibility} from './eligibility';
+import {sortCoursesByRelevance} from './courseRanking';
+import type {EligibilityByCourseId} from './eligibility';
 import {searchRecords} from './search';
 
 export type ExploreKind = Exclude<RecordKind, 'bursary'>;
@@ -20,38 +21,18 @@ export interface ExploreFilters extends CourseFilters {
   topic?: ResourceTopic | null;
 }
 
-export interface ExploreRequest {
+interface ExploreRequest {
   kind: ExploreKind;
   query: string;
   filters: ExploreFilters;
   role: Role;
-  eligibilityByCourseId: ReadonlyMap<string, Eligibility> | null;
+  eligibilityByCourseId: EligibilityByCourseId | null;
 }
 
-export interface ExploreResults {
+interface ExploreResults {
   records: CatalogueRecord[];
   /** The postgraduate courses that match but are left out of `records`. */
   hiddenCourses: Course[];
-}
-
-/** The order without a query: qualified courses, then those at the level that `role` looks for. */
-export function sortCoursesByRelevance(
-  courses: readonly Course[],
-  role: Role,
-  eligibilityByCourseId: ExploreRequest['eligibilityByCourseId'],
-): Course[] {
-  const isPreferred = isSchoolAudience(role) ? isUndergraduateCourse : isPostgraduateCourse;
-  const qualified: Course[] = [];
-  const preferred: Course[] = [];
-  const others: Course[] = [];
-  courses.forEach(course => {
-    if (eligibilityByCourseId?.get(course.id)?.status === 'qualified') {
-      qualified.push(course);
-    } else {
-      (isPreferred(course) ? preferred : others).push(course);
-    }
-  });
-  return qualified.concat(preferred, others);
 }
 
 /** A query that names no course, such as "pharmacist", finds the courses that lead to that career. */

@@ -73,17 +73,3 @@ export function findSubjectImprovement(
   }
   return rankImprovements(improvements)[0] ?? null;
 }
-
-/**
- * At most one improvement per subject, best first. A screen makes the same calls in separate
- * tasks, so that no frame waits for all of them.
- */
-export function findBestImprovements(
-  courses: readonly Course[],
-  marks: readonly Mark[],
-): Improvement[] {
-  const improvableCourses = selectImprovableCourses(courses, marks);
-  return rankImprovements(
-    marks.map(mark => findSubjectImprovement(improvableCourses, marks, mark)),
-  );
-}

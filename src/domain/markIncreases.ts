@@ -1,9 +1,9 @@
 // "Closest way there". Subject minimums and the pass type leave a few alternative lower bounds on
 // the marks. Each is raised to the minimum score, and the result with the lowest sum wins.
-import type {Course, SubjectCode} from '../api/types';
+import type {SubjectCode} from '../api/types';
 import {getMaximumScore, getRequiredPoints, getScoringFormula} from './admissionScore';
 import {calculateAps} from './aps';
-import {getMinimumScore, listSubjectGroups} from './eligibility';
+import {type AdmissionRules, getMinimumScore, listSubjectGroups} from './eligibility';
 import {
   isPassConditionMet,
   listPassConditions,
@@ -58,7 +58,7 @@ function removeDuplicates(bounds: Marks[]): Marks[] {
   ];
 }
 
-function listScoreGoals(course: Course, marks: Marks): ScoreGoal[] {
+function listScoreGoals(course: AdmissionRules, marks: Marks): ScoreGoal[] {
   const formula = getScoringFormula(course.scoringMethod, marks);
   const minimumScore = getMinimumScore(course, indexMarks(marks));
   if (formula === null || minimumScore === null) {
@@ -131,7 +131,7 @@ function raiseToSubjectCount(
 
 /** The alternative lowest marks that meet the subject groups and the pass conditions. */
 function listLowerBounds(
-  course: Course,
+  course: AdmissionRules,
   marks: Marks,
   passConditions: PassCondition[],
   goal: ScoreGoal,
@@ -165,7 +165,10 @@ function listLowerBounds(
  * requirements: an empty list if they are already met. Returns null if the marks are incomplete,
  * a required subject is not taken, or the minimum score is unreachable.
  */
-export function findMinimumMarkIncreases(course: Course, marks: Marks): MarkIncrease[] | null {
+export function findMinimumMarkIncreases(
+  course: AdmissionRules,
+  marks: Marks,
+): MarkIncrease[] | null {
   if (!calculateAps(marks).isComplete) {
     return null;
   }
@@ -200,4 +203,18 @@ export function findMinimumMarkIncreases(course: Course, marks: Marks): MarkIncr
   return marks
     .map(mark => createMarkIncrease(mark, (bestTarget.get(mark.subjectCode) ?? mark).percent))
     .filter(({increase}) => increase > 0);
+}
+
+const LOWEST_PASS_RULES: AdmissionRules = {
+  qualType: 'higherCertificate',
+  scoringMethod: 'standard_aps',
+  minAps: null,
+  minApsWithMathsLiteracy: null,
+  minApsWithTechnicalMaths: null,
+  requiredSubjects: [],
+};
+
+/** The fewest extra percentage points that give a Higher Certificate pass. */
+export function findPassIncreases(marks: Marks): MarkIncrease[] | null {
+  return findMinimumMarkIncreases(LOWEST_PASS_RULES, marks);
 }

@@ -4,13 +4,13 @@ export const TOP_BAND_PERCENT = 90;
 /** Converts a percentage to integer points. Points never decrease as the percentage increases. */
 export type PointsScale = BandedScale | LinearScale;
 
-export interface BandedScale {
+interface BandedScale {
   kind: 'banded';
   /** Ten values, for 0-9%, 10-19% and so on up to 90-100%. */
   pointsByBand: readonly number[];
 }
 
-export interface LinearScale {
+interface LinearScale {
   kind: 'linear';
   /** Points per percentage point. */
   weight: number;

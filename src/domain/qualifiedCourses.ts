@@ -1,5 +1,13 @@
-import type {Eligibility} from './eligibility';
+import type {Course} from '../api/types';
+import type {EligibilityByCourseId} from './eligibility';
 
-export function countQualifiedCourses(eligibilityByCourseId: Map<string, Eligibility>): number {
+export function isCourseQualified(
+  {id}: Course,
+  eligibilityByCourseId: EligibilityByCourseId | null,
+): boolean {
+  return eligibilityByCourseId?.get(id)?.status === 'qualified';
+}
+
+export function countQualifiedCourses(eligibilityByCourseId: EligibilityByCourseId): number {
   return [...eligibilityByCourseId.values()].filter(({status}) => status === 'qualified').length;
 }

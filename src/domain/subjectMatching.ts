@@ -33,7 +33,7 @@ export function selectMissingGroups(
   return groups.filter(group => !group.anyOf.some(isTaken));
 }
 
-export interface GroupMatch {
+interface GroupMatch {
   /** The first met option, else the taken option closest to its minimum, else the first option. */
   option: SubjectOption;
   /** The learner's mark for `option`. */

@@ -6,7 +6,7 @@ export interface Mark {
   percent: number;
 }
 
-export type SubjectCategory =
+type SubjectCategory =
   | 'homeLanguage'
   | 'firstAdditionalLanguage'
   | 'mathematics'

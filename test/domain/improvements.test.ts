@@ -1,4 +1,10 @@
-import {findBestImprovements} from '../../src/domain/improvements';
+import type {Course} from '../../src/api/types';
+import {
+  findSubjectImprovement,
+  rankImprovements,
+  selectImprovableCourses,
+} from '../../src/domain/improvements';
+import type {Mark} from '../../src/domain/subjects';
 import {buildCourse} from '../factories/catalogue';
 import {buildMarks, buildSubjectGroup} from '../factories/marks';
 
@@ -13,6 +19,13 @@ const MARKS = buildMarks({
 });
 const MATHEMATICS_60 = {requiredSubjects: [buildSubjectGroup({MATH: 5})]};
 const SCIENCE_60 = {requiredSubjects: [buildSubjectGroup({PHYS_SCI: 5})]};
+
+function findBestImprovements(courses: Course[], marks: Mark[]) {
+  const improvableCourses = selectImprovableCourses(courses, marks);
+  return rankImprovements(
+    marks.map(mark => findSubjectImprovement(improvableCourses, marks, mark)),
+  );
+}
 
 it('returns the smallest increase and only the courses that it opens', () => {
   const missedCourse = buildCourse(MATHEMATICS_60);

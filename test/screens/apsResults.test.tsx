@@ -8,7 +8,7 @@ import {
   buildResource,
   DEFAULT_INSTITUTION,
 } from '../factories/catalogue';
-import {buildSubjectGroup, TYPICAL_MARKS} from '../factories/marks';
+import {buildSubjectGroup, NO_PASS_MARKS, TYPICAL_MARKS} from '../factories/marks';
 import {renderApp} from '../support/renderApp';
 import {enterText, pressButton, selectOption} from '../support/userActions';
 
@@ -117,4 +117,13 @@ it('opens the guide on improving matric results', async () => {
   await pressButton('Improve your matric');
 
   expect(screen.getByRole('heading', {name: 'Upgrade your matric'})).toBeVisible();
+});
+
+it('shows the marks that would give a pass to a learner without one', async () => {
+  await renderApp({marks: NO_PASS_MARKS, catalogue: {courses: COURSES}});
+
+  await pressButton(/Your APS is 13/);
+
+  expect(screen.getByText('Closest way to a pass')).toBeVisible();
+  expect(screen.getByText('+2% to 30%')).toBeVisible();
 });

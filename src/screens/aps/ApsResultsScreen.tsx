@@ -1,7 +1,7 @@
 import {useDeferredValue, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '../../components/Button';
+import {IconButton} from '../../components/IconButton';
 import {SearchField} from '../../components/SearchField';
 import {CatalogueGate} from '../../containers/CatalogueGate';
 import {Screen} from '../../containers/Screen';
@@ -26,9 +26,7 @@ export function ApsResultsScreen(): ReactNode {
       title={t('aps.results.title')}
       headerActions={
         marks && (
-          <Button
-            variant="text"
-            isCompact
+          <IconButton
             icon="pencil-outline"
             label={t('aps.results.editMarks')}
             onPress={openCalculator}

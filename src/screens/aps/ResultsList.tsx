@@ -19,7 +19,7 @@ import {
   type CourseGroupName,
   type CourseOrder,
 } from '../../domain/courseGroups';
-import type {Eligibility} from '../../domain/eligibility';
+import type {EligibilityByCourseId} from '../../domain/eligibility';
 import {searchRecords} from '../../domain/search';
 import type {Mark} from '../../domain/subjects';
 import {useCatalogueRefreshControl} from '../../hooks/useCatalogueRefreshControl';
@@ -35,7 +35,7 @@ const FILTER_NAMES: FilterName[] = ['field', 'province', 'institutionId', 'qualT
 interface ResultsListProps {
   catalogue: Catalogue;
   marks: readonly Mark[];
-  eligibility: ReadonlyMap<string, Eligibility>;
+  eligibility: EligibilityByCourseId;
   query: string;
   onChangeQuery: (query: string) => void;
 }

@@ -1,11 +1,13 @@
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {MarkIncreasesNotice} from '../../components/MarkIncreasesNotice';
 import {Notice} from '../../components/Notice';
 import {getApsWarnings} from '../../domain/aps';
 import {findRecord, type Catalogue} from '../../domain/catalogue';
 import {GUIDE_IDS} from '../../domain/guideIds';
 import type {Improvement} from '../../domain/improvements';
+import {findPassIncreases} from '../../domain/markIncreases';
 import type {Mark} from '../../domain/subjects';
 import {ApsSummary} from './ApsSummary';
 import {ApsWarnings} from './ApsWarnings';
@@ -23,6 +25,7 @@ interface ResultsOverviewProps {
 export const ResultsOverview = memo(
   ({catalogue, marks, qualifiedCount, improvements}: ResultsOverviewProps): ReactNode => {
     const {t} = useTranslation();
+    const passIncreases = findPassIncreases(marks) ?? [];
     return (
       <>
         <ApsSummary
@@ -34,7 +37,10 @@ export const ResultsOverview = memo(
           }
         />
         <ApsWarnings warnings={getApsWarnings(marks)} />
-        {qualifiedCount < FEW_COURSES_LIMIT && (
+        {passIncreases.length > 0 && (
+          <MarkIncreasesNotice title={t('aps.results.closestPass')} increases={passIncreases} />
+        )}
+        {passIncreases.length === 0 && qualifiedCount < FEW_COURSES_LIMIT && (
           <Notice
             tone="info"
             icon="sign-direction"

@@ -11,6 +11,7 @@ import {Pill} from '../../components/Pill';
 import {SummaryCard} from '../../components/SummaryCard';
 import {Tile} from '../../components/Tile';
 import {useToday} from '../../context/TodayContext';
+import {formatSubjectName} from '../../i18n/admissionText';
 import {formatTimestamp} from '../../i18n/format';
 import {layout} from '../../theme';
 import {PassTypePill} from './PassTypePill';
@@ -59,7 +60,7 @@ export function SavedResultCard({
         {subjects.map(({subjectCode, percent}) => (
           <View key={subjectCode} accessible style={layout.spreadRow}>
             <AppText tone="neutral" style={layout.shrink}>
-              {t(`subjects.${subjectCode}`)}
+              {formatSubjectName(subjectCode, t)}
             </AppText>
             <AppText variant="bodyStrong">{percent}%</AppText>
           </View>

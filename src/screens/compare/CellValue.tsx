@@ -27,7 +27,7 @@ export function CellValue({value, column: {course, institution}}: CellValueProps
       aria-label={[text, ...notes, isUnmet && unmetLabel, columnLabel].filter(Boolean).join(', ')}
       style={[styles.value, isUnmet && {backgroundColor: tones.warning.container}]}>
       {pillTone ? (
-        <View style={layout.tightRow}>
+        <View style={[layout.tightRow, styles.pill]}>
           <Pill tone={pillTone} label={text} />
         </View>
       ) : (
@@ -47,4 +47,6 @@ export function CellValue({value, column: {course, institution}}: CellValueProps
 
 const styles = StyleSheet.create({
   value: {flexGrow: 1, gap: 2, padding: spacing.sm},
+  // A pill has its own padding, and needs the width for a long word.
+  pill: {marginHorizontal: -spacing.xs},
 });

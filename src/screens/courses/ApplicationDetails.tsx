@@ -23,7 +23,7 @@ export function OfficialLinks({
   return (
     <View style={styles.links}>
       <Divider />
-      <View style={layout.spreadRow}>
+      <View style={[layout.spreadRow, styles.row]}>
         {applicationUrl !== null && (
           <TextLink
             icon="open-in-new"
@@ -66,4 +66,5 @@ export function ApplicationDetails({institution}: {institution: Institution}): R
 const styles = StyleSheet.create({
   // The links' touch targets already give the card its bottom padding.
   links: {marginBottom: -spacing.md},
+  row: {flexWrap: 'wrap', rowGap: 0},
 });

@@ -56,7 +56,7 @@ function CourseDetail({course, catalogue}: {course: Course; catalogue: Catalogue
         </>
       }
       footer={
-        <View style={layout.wrapRow}>
+        <View style={[layout.wrapRow, styles.actions]}>
           <CompareButton course={course} style={styles.secondaryAction} />
           <TrackButton kind="course" refId={course.id} style={styles.mainAction} />
         </View>
@@ -112,6 +112,7 @@ export function CourseDetailScreen({route}: RootScreenProps<'CourseDetail'>): Re
 }
 
 const styles = StyleSheet.create({
+  actions: {alignItems: 'stretch'},
   secondaryAction: {flexGrow: 1, paddingHorizontal: spacing.sm},
-  mainAction: {flexGrow: 3, paddingHorizontal: spacing.sm},
+  mainAction: {flexGrow: 3, flexBasis: '45%', paddingHorizontal: spacing.sm},
 });

@@ -6,7 +6,7 @@ import type {Course, Institution} from '../../api/types';
 import {Button} from '../../components/Button';
 import {SectionHeader} from '../../components/SectionHeader';
 import {CourseCard} from '../../containers/recordCards/CourseCard';
-import {sortCoursesByRelevance} from '../../domain/exploreResults';
+import {sortCoursesByRelevance} from '../../domain/courseRanking';
 import {useEligibility} from '../../hooks/useEligibility';
 import {useAppSelector} from '../../store/hooks';
 import {selectRole} from '../../store/profile';

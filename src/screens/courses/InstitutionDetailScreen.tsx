@@ -8,7 +8,6 @@ import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {DetailHeader} from '../../components/DetailHeader';
 import {Monogram} from '../../components/Monogram';
-import {Notice} from '../../components/Notice';
 import {RowGroup} from '../../components/RowGroup';
 import {ScrollBody} from '../../components/ScrollBody';
 import {SectionHeader} from '../../components/SectionHeader';
@@ -88,10 +87,10 @@ function InstitutionDetail({
         <SectionHeader title={t('courses.institution.guide')} />
         <Card>
           <HtmlContent html={guide} />
+          {courses.length === 0 && (
+            <AppText tone="neutral">{t('courses.institution.noCourses')}</AppText>
+          )}
         </Card>
-        {courses.length === 0 && (
-          <Notice tone="info" message={t('courses.institution.noCourses')} />
-        )}
         <SourceNote record={institution} />
       </ScrollBody>
     </Screen>

@@ -10,6 +10,7 @@ import {Icon} from '../../components/Icon';
 import {Pill} from '../../components/Pill';
 import {MarksPrompt} from '../../containers/MarksPrompt';
 import {calculateAdmissionScore} from '../../domain/admissionScore';
+import {isCourseQualified} from '../../domain/qualifiedCourses';
 import {useEligibility} from '../../hooks/useEligibility';
 import {formatScore} from '../../i18n/admissionText';
 import {selectEligibilityMarks} from '../../store/apsResults';
@@ -41,8 +42,8 @@ export function InstitutionScoreCard({
     return null;
   }
   const courseIds = courses
-    .map(course => course.id)
-    .filter(id => eligibilityByCourseId?.get(id)?.status === 'qualified');
+    .filter(course => isCourseQualified(course, eligibilityByCourseId))
+    .map(course => course.id);
   const hasOtherScales = courses.some(
     course => course.minAps !== null && course.scoringMethod !== scoringMethod,
   );
@@ -67,7 +68,7 @@ export function InstitutionScoreCard({
           <Pill
             tone="success"
             icon="check-circle"
-            label={t('courses.institution.qualifiedCount', {count: courseIds.length})}
+            label={t('aps.results.qualifiedCount', {count: courseIds.length})}
           />
           <Icon name="chevron-right" color={colors.onHero} />
         </View>

@@ -1,25 +1,24 @@
 import type {TFunction} from 'i18next';
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 
 import type {Course} from '../../api/types';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {ConfirmationLabel, EligibilityBadge} from '../../components/EligibilityBadge';
+import {MarkIncreasesNotice} from '../../components/MarkIncreasesNotice';
 import {Notice} from '../../components/Notice';
 import {MarksPrompt} from '../../containers/MarksPrompt';
 import {isKnownScoringMethod} from '../../domain/admissionScore';
 import {mergeAnyTwoRule} from '../../domain/anyTwoRule';
 import {listRequirements, type Eligibility} from '../../domain/eligibility';
 import {findMinimumMarkIncreases} from '../../domain/markIncreases';
-import type {Mark} from '../../domain/subjects';
 import {useEligibility} from '../../hooks/useEligibility';
-import {formatSubjectName, formatUnmetRequirement} from '../../i18n/admissionText';
+import {formatUnmetRequirement} from '../../i18n/admissionText';
 import {formatScoreVariants} from '../../i18n/requirementText';
 import {selectEligibilityMarks} from '../../store/apsResults';
 import {useAppSelector} from '../../store/hooks';
-import {layout, spacing, useTheme, type Theme} from '../../theme';
+import {useTheme, type Theme} from '../../theme';
 import {RequirementRow} from './RequirementRow';
 
 function getEdgeColor({status, unmetRequirements}: Eligibility, {colors, tones}: Theme): string {
@@ -56,32 +55,6 @@ function formatCheckReason(course: Course, {score}: Eligibility, t: TFunction): 
   );
 }
 
-function MarkIncreasesNotice({course, marks}: {course: Course; marks: Mark[]}): ReactNode {
-  const {t} = useTranslation();
-  const increases = useMemo(() => findMinimumMarkIncreases(course, marks), [course, marks]);
-  if (increases === null || increases.length === 0) {
-    return null;
-  }
-  return (
-    <Notice
-      tone="warning"
-      icon="trending-up"
-      title={t('courses.closestWay.title')}
-      message={t('courses.closestWay.message', {count: increases.length})}>
-      {increases.map(({subjectCode, increase, targetPercent}) => (
-        <View key={subjectCode} accessible style={[layout.spreadRow, styles.increase]}>
-          <AppText tone="warning" style={layout.shrink}>
-            {formatSubjectName(subjectCode, t)}
-          </AppText>
-          <AppText variant="bodyStrong" tone="warning">
-            {t('courses.closestWay.increase', {increase, targetPercent})}
-          </AppText>
-        </View>
-      ))}
-    </Notice>
-  );
-}
-
 export function RequirementsCard({course}: {course: Course}): ReactNode {
   const {t} = useTranslation();
   const theme = useTheme();
@@ -89,6 +62,10 @@ export function RequirementsCard({course}: {course: Course}): ReactNode {
   const eligibility = useEligibility()?.get(course.id);
   const requirements = mergeAnyTwoRule(listRequirements(course, marks));
   const dependsOnMarks = requirements.length > 0;
+  const increases = useMemo(
+    () => (marks && findMinimumMarkIncreases(course, marks)) ?? [],
+    [course, marks],
+  );
   const heading = eligibility
     ? formatBadgeHeading(eligibility, t)
     : t('courses.requirements.title');
@@ -115,15 +92,13 @@ export function RequirementsCard({course}: {course: Course}): ReactNode {
         />
       ))}
       {course.entryRequirements !== null && <AppText>{course.entryRequirements}</AppText>}
-      {dependsOnMarks &&
-        (marks ? <MarkIncreasesNotice course={course} marks={marks} /> : <MarksPrompt />)}
+      {increases.length > 0 && (
+        <MarkIncreasesNotice title={t('courses.closestWay.title')} increases={increases} />
+      )}
+      {dependsOnMarks && !marks && <MarksPrompt />}
       <AppText variant="caption" tone="neutral">
         {t('courses.requirements.noGuarantee')}
       </AppText>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  increase: {marginTop: spacing.xs},
-});

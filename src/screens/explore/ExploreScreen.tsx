@@ -1,5 +1,6 @@
 import {useDeferredValue, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {Chip} from '../../components/Chip';
 import {SearchField} from '../../components/SearchField';
@@ -9,6 +10,7 @@ import {Screen} from '../../containers/Screen';
 import type {ExploreFilters, ExploreKind} from '../../domain/exploreResults';
 import {useComparedCourses} from '../../hooks/useComparedCourses';
 import type {TabParamList, TabScreenProps} from '../../navigation/types';
+import {spacing} from '../../theme';
 import {ExploreList} from './ExploreList';
 
 const KINDS: ExploreKind[] = ['career', 'course', 'institution', 'resource'];
@@ -58,12 +60,22 @@ export function ExploreScreen({navigation, route}: TabScreenProps<'Explore'>): R
             value={query}
             onChangeText={setQuery}
           />
-          <SegmentedControl
-            label={t('explore.kinds')}
-            options={KINDS.map(value => ({value, label: t(`catalogue.kinds.${value}`)}))}
-            value={kind}
-            onChange={setKind}
-          />
+          {/* Long labels scroll, since a second line would stay pinned above the list. */}
+          <ScrollView
+            horizontal
+            keyboardShouldPersistTaps="handled"
+            showsHorizontalScrollIndicator={false}
+            style={styles.kinds}
+            contentContainerStyle={styles.kindsContent}>
+            <View style={styles.kindsControl}>
+              <SegmentedControl
+                label={t('explore.kinds')}
+                options={KINDS.map(value => ({value, label: t(`catalogue.kinds.${value}`)}))}
+                value={kind}
+                onChange={setKind}
+              />
+            </View>
+          </ScrollView>
         </>
       }>
       <CatalogueGate>
@@ -85,3 +97,9 @@ export function ExploreScreen({navigation, route}: TabScreenProps<'Explore'>): R
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  kinds: {flexGrow: 0, marginHorizontal: -spacing.lg},
+  kindsContent: {flexGrow: 1, paddingHorizontal: spacing.lg},
+  kindsControl: {flexGrow: 1},
+});
