@@ -1,4 +1,4 @@
-"""The production worker: `celery --app tsela.worker worker`.
+"""The production worker: `celery --app tsela.worker worker --without-gossip --without-mingle`.
 
 One `celery --app tsela.worker beat` process schedules the periodic tasks.
 """
@@ -23,6 +23,9 @@ celery = Celery("tsela", broker=settings.redis_url)
 celery.conf.update(
     # By default a worker exits after 100 failed connection attempts.
     broker_connection_max_retries=None,
+    # With a broadcast queue, a Celery 5.7 worker that holds a reserved task can exit when Redis
+    # disconnects. Remote control uses one, and so does gossip, which `--without-gossip` disables.
+    worker_enable_remote_control=False,
     # A task that a dead worker had reserved is redelivered after this many seconds. It must exceed
     # the longest retry delay, and the default of one hour outlasts a sign-in code.
     broker_transport_options={"visibility_timeout": 2 * auth_tasks.MAX_RETRY_DELAY_SECONDS},

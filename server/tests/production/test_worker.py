@@ -14,7 +14,9 @@ from tests.sync.helpers import build_change, send_changes
 
 @pytest.fixture
 def worker_log_path(tmp_path):
-    return tmp_path / "worker.log"
+    path = tmp_path / "worker.log"
+    path.touch()
+    return path
 
 
 @pytest.fixture(autouse=True)
@@ -45,10 +47,15 @@ def test_mail_has_the_headers_that_providers_require(guest_client, deployment):
     assert {"From", "To", "Date", "Message-ID"} <= set(message.keys())
 
 
-def test_mail_is_delivered_after_redis_restarts(guest_client, deployment):
-    receive_mail(guest_client, deployment)
+def test_worker_with_a_reserved_task_survives_a_redis_restart(
+    guest_client, deployment, worker_log_path
+):
+    deployment.smtp_server.pending_deferral_count = 100
+    request_code(guest_client, "deferred@example.com")
+    wait_until(lambda: worker_log_path.read_text().count("] received") > 2)
     deployment.redis.stop()
-    assert request_code(guest_client).status_code == 503
+    wait_until(lambda: "Connection to broker lost" in worker_log_path.read_text())
+    deployment.smtp_server.pending_deferral_count = 0
 
     deployment.redis.start()
 
