@@ -23,6 +23,10 @@ TEST_LOGINS = [
     {"email": "learner@example.com", "is_editor": False},
     {"email": "editor@example.com", "is_editor": True},
 ]
+TERMINATE_OWN_CONNECTIONS = text(
+    "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+    " WHERE datname = :name AND usename = current_user"
+)
 
 
 def replace_database_name(database_url: str, name: str) -> str:
@@ -74,7 +78,9 @@ def create_temporary_database() -> Iterator[str]:
         yield database_url
     finally:
         with connect_to_maintenance_database(database_url) as connection:
-            connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
+            # `WITH (FORCE)` fails for a non-superuser while autovacuum is working in the database.
+            connection.execute(TERMINATE_OWN_CONNECTIONS, {"name": name})
+            connection.execute(text(f"DROP DATABASE {name}"))
 
 
 def create_signed_in_user(
