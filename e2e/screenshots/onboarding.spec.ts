@@ -3,6 +3,10 @@ import {test} from '../support/fixtures';
 
 test('onboarding', async ({app, language, t, captureScreen}) => {
   await app.openApp({profile: null});
+  await app.pressButton(t('onboarding.language', {lng: 'en', name: LANGUAGE_NAMES.en}));
+  await captureScreen('onboarding-language');
+
+  await app.selectOption(LANGUAGE_NAMES[language]);
   await app.pressButton(t('onboarding.continue'));
   await captureScreen('onboarding-role-missing');
 
@@ -12,7 +16,4 @@ test('onboarding', async ({app, language, t, captureScreen}) => {
 
   await app.selectOption(t('common.roles.parent'));
   await captureScreen('onboarding-parent');
-
-  await app.pressButton(t('onboarding.language', {name: LANGUAGE_NAMES[language]}));
-  await captureScreen('onboarding-language');
 });

@@ -1,6 +1,6 @@
 import {NOTIFICATION_PERMISSION_KEY} from '../../dev/preview/storageKeys';
 import {saveApplication} from '../../src/store/applications';
-import {buildApplication} from '../../test/factories/applications';
+import {buildApplication, buildChecklistItem} from '../../test/factories/applications';
 import {buildTypicalApplications} from '../support/applications';
 import {expect, test} from '../support/fixtures';
 
@@ -22,7 +22,7 @@ test('tracker when empty, and the form', async ({app, t, captureScreen}) => {
   await captureScreen('tracker-form-discard');
 });
 
-test('tracker form for a course', async ({app, t, captureScreen}) => {
+test('tracker form for a course, and its deleted application', async ({app, t, captureScreen}) => {
   await app.openApp({profile: {grade: 11}});
   await app.openTab(t('common.tabs.Tracker'));
   await app.pressCard(t('tracker.empty.findCourse'));
@@ -31,13 +31,34 @@ test('tracker form for a course', async ({app, t, captureScreen}) => {
   await app.pressButton(t('tracker.track.add'));
   await expect(app.findText(t('tracker.form.gradeNotice'))).toBeVisible();
   await captureScreen('tracker-form-course');
+
+  // The stack holds the application twice, so deleting it on top leaves the other screen behind.
+  await app.pressButton(t('common.save'));
+  await app.pressButton(t('tracker.track.open'));
+  await app.pressButton(t('tracker.detail.openCourse'));
+  await app.pressButton(t('tracker.track.open'));
+  await app.pressButton(t('tracker.delete.action'));
+  await app.pressButton(t('common.delete'));
+  await app.pressButton(t('common.back'));
+  await expect(app.findText(t('tracker.detail.deletedTitle'))).toBeVisible();
+  await captureScreen('tracker-detail-deleted');
 });
 
 test('tracker list, calendar and details', async ({app, page, t, captureScreen}) => {
-  await app.openApp({actions: (await buildTypicalApplications(page)).map(saveApplication)});
+  const applications = await buildTypicalApplications(page);
+  await app.openApp({actions: applications.map(saveApplication)});
   await app.openTab(t('common.tabs.Tracker'));
   await expect(app.findText(t('tracker.dateChange.title'))).toBeVisible();
   await captureScreen('tracker-list');
+
+  await app.pressButton(t('tracker.dateChange.keep'));
+  await captureScreen('tracker-list-late');
+  await app.pressCard(applications[0]!.title);
+  await captureScreen('tracker-detail-late');
+  await app.pressButton(t('common.edit'));
+  await captureScreen('tracker-form-late');
+  await app.pressButton(t('common.back'));
+  await app.pressButton(t('common.back'));
 
   await app.selectOption(t('tracker.views.calendar'));
   await captureScreen('tracker-calendar');
@@ -83,4 +104,24 @@ test("a parent's tracker without notification permission", async ({app, t, captu
   await app.openTab(t('common.tabs.Tracker'));
   await expect(app.findText(t('tracker.reminders.permissionDenied.title'))).toBeVisible();
   await captureScreen('tracker-list-denied');
+});
+
+test('tracker after scheduling fails', async ({app, page, t, captureScreen}) => {
+  // The preview's notifier schedules a reminder by printing it.
+  await page.addInitScript(() => {
+    console.info = () => {
+      throw new Error('Scheduling failed');
+    };
+  });
+  const checklist = [buildChecklistItem({text: 'Reply to the offer', dueOn: '2027-01-11'})];
+  const application = buildApplication({
+    title: 'BA Law',
+    status: 'accepted',
+    deadline: '2026-09-30',
+    checklist,
+  });
+  await app.openApp({actions: [saveApplication(application)]});
+  await app.openTab(t('common.tabs.Tracker'));
+  await expect(app.findText(t('tracker.reminders.failed.title'))).toBeVisible();
+  await captureScreen('tracker-list-failed');
 });

@@ -52,7 +52,7 @@ export async function buildTypicalApplications(page: Page): Promise<Application[
     {
       ...linkCourse('TUT'),
       title: 'Diploma in IT',
-      deadline: '2027-01-29',
+      deadline: '2027-09-30',
       isDeadlineExpected: true,
       status: 'inProgress',
       checklist: buildChecklist(1),
