@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
+import {useScaledWindowWidth} from '../hooks/useScaledWindowWidth';
 import {spacing, useTheme} from '../theme';
 import type {Appearance} from '../theme/appearance';
 import {AppText} from './AppText';
@@ -8,13 +9,13 @@ import {Card} from './Card';
 import {Icon} from './Icon';
 import {IconTile} from './IconTile';
 
-const LARGE_FONT_SCALE = 1.2;
+const THREE_COLUMN_MIN_WIDTH = 340;
 
 interface TileCardProps extends Appearance {
   label: string;
   /** Makes the card one choice among several. */
   isSelected?: boolean;
-  /** Takes half of the row instead of a third, as every card does with large text. */
+  /** Takes half of the row instead of a third, as every card does where three do not fit. */
   isWide?: boolean;
   onPress: () => void;
 }
@@ -29,7 +30,7 @@ export function TileCard({
   onPress,
 }: TileCardProps): ReactNode {
   const {colors} = useTheme();
-  const {fontScale} = useWindowDimensions();
+  const isNarrow = useScaledWindowWidth() < THREE_COLUMN_MIN_WIDTH;
   return (
     <Card
       role={isSelected === undefined ? 'button' : 'radio'}
@@ -38,7 +39,7 @@ export function TileCard({
       style={[
         styles.card,
         isSelected && {borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}`},
-        isWide || fontScale >= LARGE_FONT_SCALE ? styles.half : styles.third,
+        isWide || isNarrow ? styles.half : styles.third,
       ]}>
       <IconTile icon={icon} tone={tone} size={42} />
       <AppText variant="bodyStrong" isCentered>

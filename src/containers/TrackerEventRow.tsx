@@ -2,11 +2,14 @@ import {useNavigation} from '@react-navigation/native';
 import type {TFunction} from 'i18next';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
 import type {Application} from '../api/types';
+import {AppText} from '../components/AppText';
 import {DateTile} from '../components/DateTile';
-import {DaysLeftPill} from '../components/DaysLeftPill';
-import {ListRow} from '../components/ListRow';
+import {DaysLeftRow} from '../components/DaysLeftRow';
+import {Icon} from '../components/Icon';
+import {Touchable} from '../components/Touchable';
 import {useCatalogue} from '../context/CatalogueContext';
 import {useToday} from '../context/TodayContext';
 import {countDoneItems, isAwaitingSubmission} from '../domain/applications';
@@ -20,6 +23,7 @@ import {
 } from '../domain/trackedRecords';
 import type {TrackerEvent} from '../domain/trackerEvents';
 import {joinDetails} from '../i18n/format';
+import {layout, spacing} from '../theme';
 import {getDeadlineTone} from '../theme/appearance';
 
 /** Returns the most important fact about an application, since a row has room for one. */
@@ -61,16 +65,27 @@ export function TrackerEventRow({event}: {event: TrackerEvent}): ReactNode {
   const {application, milestone, date, isPending} = event;
   const tone = isPending ? getDeadlineTone(countDaysBetween(localDate, date)) : 'neutral';
   return (
-    <ListRow
-      leading={<DateTile date={date} tone={tone} />}
-      title={milestone?.text ?? application.title}
-      subtitle={joinDetails(
-        findTrackedRecord(catalogue, application)?.providerName,
-        milestone ? application.title : formatSummary(application, catalogue, sastDate, t),
-        milestone?.done && t('common.done'),
-      )}
-      trailing={isPending ? <DaysLeftPill date={date} today={localDate} /> : undefined}
+    <Touchable
       onPress={() => navigation.navigate('ApplicationDetail', {id: application.id})}
-    />
+      style={[layout.row, styles.row]}>
+      <DateTile date={date} tone={tone} />
+      <View style={layout.fill}>
+        <DaysLeftRow date={isPending ? date : null} today={localDate}>
+          <AppText variant="subtitle">{milestone?.text ?? application.title}</AppText>
+          <AppText tone="neutral">
+            {joinDetails(
+              findTrackedRecord(catalogue, application)?.providerName,
+              milestone ? application.title : formatSummary(application, catalogue, sastDate, t),
+              milestone?.done && t('common.done'),
+            )}
+          </AppText>
+        </DaysLeftRow>
+      </View>
+      {!isPending && <Icon name="chevron-right" />}
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {paddingVertical: spacing.sm},
+});

@@ -2,27 +2,30 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {IconLabel} from '../../components/IconLabel';
 import {Notice} from '../../components/Notice';
 import {ScrollBody} from '../../components/ScrollBody';
-import {Toggle} from '../../components/Toggle';
 import {Screen} from '../../containers/Screen';
-import {joinDetails} from '../../i18n/format';
+import {useScaledWindowWidth} from '../../hooks/useScaledWindowWidth';
 import type {TabScreenProps} from '../../navigation/types';
 import {createQuestion} from '../../services/advisor';
-import {selectSharedProfile, setUseProfileInAdvisor} from '../../store/advisor';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {selectSharedProfile} from '../../store/advisor';
+import {useAppSelector} from '../../store/hooks';
+import {spacing} from '../../theme';
 import {ChatOptions} from './ChatOptions';
 import {ChatThread} from './ChatThread';
 import {Composer} from './Composer';
+import {ProfileToggle, SharedProfileLabel} from './ProfileSharing';
 import {StarterQuestions} from './StarterQuestions';
 import {useChat} from './useChat';
 import {useRouteQuestion} from './useRouteQuestion';
 
+// Below this width, the longest translated title does not fit beside the toggle.
+const SINGLE_ROW_HEADER_MIN_WIDTH = 375;
+
 export function AdvisorScreen(props: TabScreenProps<'Advisor'>): ReactNode {
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
-  const profile = useAppSelector(selectSharedProfile);
+  const isNarrow = useScaledWindowWidth() < SINGLE_ROW_HEADER_MIN_WIDTH;
+  const isProfileShared = useAppSelector(selectSharedProfile) !== null;
   const chat = useChat();
   useRouteQuestion(props, chat);
 
@@ -32,37 +35,25 @@ export function AdvisorScreen(props: TabScreenProps<'Advisor'>): ReactNode {
 
   const hasMessages = chat.messages.length > 0;
   const disclaimer = <Notice tone="info" message={t('advisor.disclaimer')} />;
-  const sharedDetails =
-    profile &&
-    joinDetails(
-      t(`common.roles.${profile.role}`),
-      profile.grade !== null && t('common.grade', {grade: profile.grade}),
-      profile.aps && t('advisor.profile.aps', {total: profile.aps.total}),
-      profile.savedItems.length > 0 &&
-        t('advisor.profile.savedItems', {count: profile.savedItems.length}),
-    );
   return (
     <Screen
       title={t('common.tabs.Advisor')}
       headerActions={
         <>
-          <View style={styles.toggle}>
-            <Toggle
-              label={t('advisor.profile.toggle')}
-              value={profile !== null}
-              onChange={value => dispatch(setUseProfileInAdvisor(value))}
-            />
-          </View>
+          {!isNarrow && (
+            <View style={styles.toggle}>
+              <ProfileToggle />
+            </View>
+          )}
           <ChatOptions hasMessages={hasMessages} />
         </>
       }
       headerControls={
-        sharedDetails !== null && (
-          <IconLabel
-            icon="account-check-outline"
-            tone="primary"
-            label={t('advisor.profile.sharing', {details: sharedDetails})}
-          />
+        (isNarrow || isProfileShared) && (
+          <View style={isNarrow && styles.controls}>
+            {isNarrow && <ProfileToggle />}
+            <SharedProfileLabel />
+          </View>
         )
       }
       footer={<Composer quota={chat.quota} canSend={chat.canSend} onSend={submitText} />}>
@@ -80,4 +71,5 @@ export function AdvisorScreen(props: TabScreenProps<'Advisor'>): ReactNode {
 
 const styles = StyleSheet.create({
   toggle: {maxWidth: '50%'},
+  controls: {marginTop: -spacing.sm, marginBottom: -spacing.sm},
 });

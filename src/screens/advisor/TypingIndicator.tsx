@@ -1,8 +1,9 @@
 import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, Animated, Easing, StyleSheet, View} from 'react-native';
+import {Animated, Easing, StyleSheet, View} from 'react-native';
 
 import {layout, radius, spacing, useTheme} from '../../theme';
+import {useIsMotionReduced} from '../../theme/motion';
 import {Bubble} from './Bubble';
 
 const CYCLE_MILLISECONDS = 1_200;
@@ -12,9 +13,13 @@ const DOT_PEAKS = [0.25, 0.5, 0.75];
 export function TypingIndicator(): ReactNode {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const isMotionReduced = useIsMotionReduced();
   const [progress] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
+    if (isMotionReduced) {
+      return;
+    }
     const animation = Animated.loop(
       Animated.timing(progress, {
         toValue: 1,
@@ -23,17 +28,9 @@ export function TypingIndicator(): ReactNode {
         useNativeDriver: true,
       }),
     );
-    let isMounted = true;
-    AccessibilityInfo.isReduceMotionEnabled().then(isMotionReduced => {
-      if (isMounted && !isMotionReduced) {
-        animation.start();
-      }
-    });
-    return () => {
-      isMounted = false;
-      animation.stop();
-    };
-  }, [progress]);
+    animation.start();
+    return () => animation.stop();
+  }, [isMotionReduced, progress]);
 
   return (
     <View accessible role="progressbar" aria-label={t('advisor.typing')} style={styles.indicator}>

@@ -40,7 +40,7 @@ export function Greeting(): ReactNode {
         <AppText role="heading" variant="title" tone="primary" maxFontSizeMultiplier={1.3}>
           {t(`home.greeting.${getDayPeriod(new Date().getHours())}`)}
         </AppText>
-        <AppText tone="neutral" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <AppText tone="neutral" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {joinDetails(
             t(`common.roles.${role}`),
             grade !== null && t('common.grade', {grade}),

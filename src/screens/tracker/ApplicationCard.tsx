@@ -7,12 +7,12 @@ import {StyleSheet, View} from 'react-native';
 import type {Application} from '../../api/types';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
-import {DaysLeftPill} from '../../components/DaysLeftPill';
+import {DaysLeftRow} from '../../components/DaysLeftRow';
 import {Divider} from '../../components/Divider';
 import {IconLabel} from '../../components/IconLabel';
+import {IconTile} from '../../components/IconTile';
 import {Pill} from '../../components/Pill';
 import {Touchable} from '../../components/Touchable';
-import {TrailingPill} from '../../components/TrailingPill';
 import {useCatalogue} from '../../context/CatalogueContext';
 import {useReminders} from '../../context/RemindersContext';
 import {useToday} from '../../context/TodayContext';
@@ -68,18 +68,15 @@ function NextMilestone({application}: {application: Application}): ReactNode {
   return (
     <>
       <Divider />
-      <View style={layout.spreadRow}>
-        <View style={layout.fill}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {event.milestone.text}
-          </AppText>
-          <IconLabel
-            icon="flag-outline"
-            label={t('tracker.due', {date: formatShortDate(event.date, localDate, t)})}
-          />
-        </View>
-        <DaysLeftPill date={event.date} today={localDate} />
-      </View>
+      <DaysLeftRow date={event.date} today={localDate}>
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {event.milestone.text}
+        </AppText>
+        <IconLabel
+          icon="flag-outline"
+          label={t('tracker.due', {date: formatShortDate(event.date, localDate, t)})}
+        />
+      </DaysLeftRow>
     </>
   );
 }
@@ -100,23 +97,21 @@ export const ApplicationCard = memo(({application}: {application: Application}):
       <Touchable
         onPress={() => navigation.navigate('ApplicationDetail', {id})}
         style={styles.summary}>
-        <View style={[layout.spreadRow, styles.heading]}>
+        <View style={layout.row}>
           <View style={layout.fill}>
-            <AppText variant="subtitle" numberOfLines={3}>
-              {title}
-            </AppText>
-            <AppText tone="neutral">
-              {joinDetails(
-                findTrackedRecord(catalogue, application)?.providerName,
-                formatDeadline(application, localDate, t),
-              )}
-            </AppText>
+            <DaysLeftRow date={isPending ? deadline : null} today={localDate}>
+              <AppText variant="subtitle" numberOfLines={3}>
+                {title}
+              </AppText>
+              <AppText tone="neutral">
+                {joinDetails(
+                  findTrackedRecord(catalogue, application)?.providerName,
+                  formatDeadline(application, localDate, t),
+                )}
+              </AppText>
+            </DaysLeftRow>
           </View>
-          {isPending ? (
-            <DaysLeftPill date={deadline} today={localDate} />
-          ) : (
-            <TrailingPill {...appearance} label={t(`tracker.statuses.${status}`)} />
-          )}
+          {!isPending && <IconTile {...appearance} size={36} />}
         </View>
         {(canRemind || checklist.length > 0) && (
           <View style={layout.grid}>
@@ -139,5 +134,4 @@ export const ApplicationCard = memo(({application}: {application: Application}):
 const styles = StyleSheet.create({
   // The negative margin extends the touch target over the card's padding.
   summary: {gap: spacing.md, margin: -spacing.md, padding: spacing.md},
-  heading: {alignItems: 'flex-start'},
 });

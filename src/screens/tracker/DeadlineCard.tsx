@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import type {Application} from '../../api/types';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
-import {DaysLeftPill} from '../../components/DaysLeftPill';
+import {DaysLeftRow} from '../../components/DaysLeftRow';
 import {Divider} from '../../components/Divider';
 import {IconTile} from '../../components/IconTile';
 import {Pill} from '../../components/Pill';
@@ -31,12 +31,13 @@ export function DeadlineCard({application}: {application: Application}): ReactNo
           tone="primary"
         />
         <View style={layout.fill}>
-          <AppText tone="neutral">
-            {t(isDeadlineExpected ? 'tracker.expectedDate' : 'tracker.deadline')}
-          </AppText>
-          <AppText variant="title">{formatDate(deadline, t)}</AppText>
+          <DaysLeftRow date={isPending ? deadline : null} today={localDate}>
+            <AppText tone="neutral">
+              {t(isDeadlineExpected ? 'tracker.expectedDate' : 'tracker.deadline')}
+            </AppText>
+            <AppText variant="title">{formatDate(deadline, t)}</AppText>
+          </DaysLeftRow>
         </View>
-        {isPending && <DaysLeftPill date={deadline} today={localDate} />}
       </View>
       {isPending && isDeadlineExpected && (
         <AppText tone="neutral">{t('tracker.expectedHint')}</AppText>

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Notice} from '../../components/Notice';
+import {TextLink} from '../../components/TextLink';
 import {usePlatformServices} from '../../context/PlatformContext';
 import {useReminders} from '../../context/RemindersContext';
 
@@ -18,12 +19,22 @@ export function ReminderBanner(): ReactNode {
       tone="warning"
       icon="bell-off-outline"
       title={t(`tracker.reminders.${status}.title`)}
-      message={t(`tracker.reminders.${status}.message`)}
-      action={
-        status === 'failed'
-          ? {label: t('common.retry'), onPress: reconcileReminders}
-          : {label: t('tracker.reminders.openSettings'), onPress: () => notifier.openSettings()}
-      }
-    />
+      message={t(`tracker.reminders.${status}.message`)}>
+      {status === 'failed' ? (
+        <TextLink
+          tone="warning"
+          icon="refresh"
+          label={t('common.retry')}
+          onPress={reconcileReminders}
+        />
+      ) : (
+        <TextLink
+          tone="warning"
+          icon="arrow-right"
+          label={t('tracker.reminders.openSettings')}
+          onPress={() => notifier.openSettings()}
+        />
+      )}
+    </Notice>
   );
 }
