@@ -205,7 +205,7 @@ it('tracks the course of the pressed column in Compare', async () => {
   await openTab('Explore');
   await pressButton(/^Compare/);
 
-  await fireEventAsync.press(screen.getAllByRole('button', {name: 'Add to tracker'})[1]!);
+  await fireEventAsync.press(screen.getAllByRole('button', {name: 'Track'})[1]!);
   await pressButton('Save');
 
   expect(await loadStoredApplications(context)).toMatchObject([{refId: courses[1]!.id}]);
