@@ -1,9 +1,11 @@
+import {useNavigationState, type NavigationState} from '@react-navigation/native';
 import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
 
 import type {Credentials} from '../../api/auth';
 import type {Language} from '../../api/types';
+import {DiscardChangesGuard} from '../../containers/DiscardChangesGuard';
 import {useSession} from '../../context/SessionContext';
 import {useShowToast} from '../../context/ToastContext';
 import {parseProfile} from '../../domain/profile';
@@ -17,6 +19,10 @@ import {dismissSessionExpiry, selectDataOwnerId, selectExpiredUser} from '../../
 import {CodeStep, type CodeTarget} from './CodeStep';
 import {EmailStep, type EmailValues} from './EmailStep';
 import {SharedPhoneDialog} from './SharedPhoneDialog';
+
+function selectHasEditorForm({routes}: NavigationState): boolean {
+  return routes.some(({state}) => state?.routes.some(({name}) => name === 'RecordForm'));
+}
 
 export function SignInScreen({navigation}: RootScreenProps<'SignIn'>): ReactNode {
   const {t, i18n} = useTranslation();
@@ -33,11 +39,14 @@ export function SignInScreen({navigation}: RootScreenProps<'SignIn'>): ReactNode
   const [codeTarget, setCodeTarget] = useState<CodeTarget | null>(null);
   const [pendingCredentials, setPendingCredentials] = useState<Credentials | null>(null);
   const isSignedIn = user !== null;
+  // An editor who leaves as a guest loses the console, with any form that is open under this screen.
+  const wouldDiscardForm = useNavigationState(selectHasEditorForm) && !isSignedIn;
 
-  useEffect(
-    () => navigation.addListener('beforeRemove', () => store.dispatch(dismissSessionExpiry())),
-    [navigation, store],
-  );
+  useEffect(() => {
+    return () => {
+      store.dispatch(dismissSessionExpiry());
+    };
+  }, [store]);
   // An effect, because a sign-in that creates or clears the profile has removed this screen already.
   useEffect(() => {
     if (isSignedIn) {
@@ -73,12 +82,14 @@ export function SignInScreen({navigation}: RootScreenProps<'SignIn'>): ReactNode
     }
   }
 
-  if (codeTarget === null) {
-    return <EmailStep values={emailValues} onChange={setEmailValues} onContinue={setCodeTarget} />;
-  }
   return (
     <>
-      <CodeStep {...codeTarget} onVerified={handleVerified} onChangeEmail={returnToEmailStep} />
+      {codeTarget === null ? (
+        <EmailStep values={emailValues} onChange={setEmailValues} onContinue={setCodeTarget} />
+      ) : (
+        <CodeStep {...codeTarget} onVerified={handleVerified} onChangeEmail={returnToEmailStep} />
+      )}
+      <DiscardChangesGuard hasChanges={wouldDiscardForm} />
       {pendingCredentials && (
         <SharedPhoneDialog
           onChoose={choice => completeSignIn(pendingCredentials, choice)}

@@ -142,30 +142,40 @@ describe('saving', () => {
 });
 
 describe('after the session expires', () => {
-  async function signInAfterRefusedSave() {
+  async function saveWithRevokedToken() {
     const context = await openBursary();
     await enterText('Title', 'Desert Bursary');
     context.api.accounts.revokeTokens();
     await pressButton('Save');
-    await submitSignIn(context, EDITOR_EMAIL);
-    await screen.findByLabelText('Title');
     return context;
   }
 
   it('returns to the form as it was typed', async () => {
-    await signInAfterRefusedSave();
+    await submitSignIn(await saveWithRevokedToken(), EDITOR_EMAIL);
 
-    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Desert Bursary');
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Desert Bursary');
     expect(screen.getByText('Not saved yet')).toBeVisible();
     expect(screen.queryByText('Please sign in again.')).toBeNull();
   });
 
   it('saves with the new token', async () => {
-    const {api} = await signInAfterRefusedSave();
+    const context = await saveWithRevokedToken();
+    await submitSignIn(context, EDITOR_EMAIL);
 
     await saveForm();
 
-    expect(api.editor.getRecord(bursary.id).fields).toMatchObject({title: 'Desert Bursary'});
+    expect(context.api.editor.getRecord(bursary.id).fields).toMatchObject({
+      title: 'Desert Bursary',
+    });
+  });
+
+  it('closes the console for a guest only after confirmation', async () => {
+    await saveWithRevokedToken();
+
+    await pressButton('Continue as a guest');
+    await confirmDialog('Leave without saving?', 'Discard changes');
+
+    expect(await screen.findByText('Your backup is paused')).toBeVisible();
   });
 });
 
