@@ -7,6 +7,7 @@ import {buildApplication} from '../factories/applications';
 import {renderApp, restartApp, type RenderOptions, type TestContext} from '../support/renderApp';
 import {
   buildSignedInOptions,
+  EDITOR_EMAIL,
   getServerChanges,
   LEARNER_EMAIL,
   openSyncedSettings,
@@ -64,16 +65,23 @@ describe('at launch', () => {
 });
 
 describe('on foreground', () => {
-  it('follows a granted and then revoked editor role', async () => {
+  it('shows the console after the editor role is granted', async () => {
     const {api} = await renderSignedInApp();
     await openSyncedSettings();
 
     api.accounts.setEditorRole(LEARNER_EMAIL, true);
     await returnToApp();
-    expect(await screen.findByText('Editor console')).toBeVisible();
 
-    api.accounts.setEditorRole(LEARNER_EMAIL, false);
+    expect(await screen.findByText('Editor console')).toBeVisible();
+  });
+
+  it('hides the console after the editor role is revoked', async () => {
+    const {api} = await renderApp(buildSignedInOptions('editor'));
+    await openSyncedSettings();
+
+    api.accounts.setEditorRole(EDITOR_EMAIL, false);
     await returnToApp();
+
     await waitFor(() => expect(screen.queryByText('Editor console')).not.toBeOnTheScreen());
   });
 

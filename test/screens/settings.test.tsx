@@ -117,17 +117,29 @@ describe('notifications', () => {
     expect(await screen.findByText(/^On:/)).toBeVisible();
   });
 
-  it("opens the phone's settings for a denied permission, and reads it again on return", async () => {
-    const {services} = await renderApp({actions: [recordPermissionRequest()]});
-    services.notifier.permission = 'denied';
-    await pressButton('Settings');
+  describe('after a denial', () => {
+    const options: RenderOptions = {
+      actions: [recordPermissionRequest()],
+      prepare: ({services}) => (services.notifier.permission = 'denied'),
+    };
 
-    await pressButton(/Off:/);
-    services.notifier.permission = 'granted';
-    await returnToApp();
+    it("opens the phone's settings", async () => {
+      const {services} = await openSettings(options);
 
-    expect(services.notifier.settingsOpenCount).toBe(1);
-    expect(await screen.findByText(/^On:/)).toBeVisible();
+      await pressButton(/Off:/);
+
+      expect(services.notifier.settingsOpenCount).toBe(1);
+    });
+
+    it('reads the permission again on foreground', async () => {
+      const {services} = await openSettings(options);
+      await screen.findByText(/^Off:/);
+
+      services.notifier.permission = 'granted';
+      await returnToApp();
+
+      expect(await screen.findByText(/^On:/)).toBeVisible();
+    });
   });
 });
 

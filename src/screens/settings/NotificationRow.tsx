@@ -5,15 +5,14 @@ import {useTranslation} from 'react-i18next';
 import {IconRow} from '../../components/IconRow';
 import {usePlatformServices} from '../../context/PlatformContext';
 import {useReminders} from '../../context/RemindersContext';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {recordPermissionRequest, selectHasRequestedPermission} from '../../store/reminders';
+import {useAppDispatch} from '../../store/hooks';
+import {recordPermissionRequest} from '../../store/reminders';
 
 export function NotificationRow(): ReactNode {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {notifier} = usePlatformServices();
-  const {reconcileReminders} = useReminders();
-  const hasRequested = useAppSelector(selectHasRequestedPermission);
+  const {status, reconcileReminders} = useReminders();
   // The query runs again on foreground, which is when the user returns from the phone's settings.
   const {data: permission, refetch} = useQuery({
     queryKey: ['notificationPermission'],
@@ -29,6 +28,8 @@ export function NotificationRow(): ReactNode {
     },
   });
   const isGranted = permission === 'granted';
+  // The system shows its prompt once; after that only its settings can change the answer.
+  const isAnswered = isGranted || status === 'permissionDenied';
 
   return (
     <IconRow
@@ -36,8 +37,7 @@ export function NotificationRow(): ReactNode {
       tone="warning"
       title={t('settings.notifications.title')}
       subtitle={permission && t(`settings.notifications.${isGranted ? 'on' : 'off'}`)}
-      // The system shows its prompt once; after that only its settings can change the answer.
-      onPress={() => (isGranted || hasRequested ? notifier.openSettings() : requestPermission())}
+      onPress={() => (isAnswered ? notifier.openSettings() : requestPermission())}
     />
   );
 }
