@@ -11,7 +11,7 @@ export type RowKey = Pick<SyncChange, 'kind' | 'id'>;
 export type Rejection = Pick<SyncChange, 'kind' | 'id' | 'updatedAt'> &
   Pick<Schemas['RejectedChange'], 'reason'>;
 
-export interface SyncResult {
+interface SyncResult {
   sentChanges: SyncChange[];
   response: SyncResponse;
   receivedAt: string;

@@ -90,6 +90,19 @@ describe('the record list', () => {
     await screen.findByText('Closed Bursary');
     expect(screen.queryByText('Open Bursary')).toBeNull();
   });
+
+  it('searches the records that need review', async () => {
+    const bursaries = ['Karoo Bursary', 'Namaqua Bursary'].map(title =>
+      buildBursary({title, closesOn: '2026-08-31'}),
+    );
+    await openConsole({catalogue: {bursaries}});
+    await pressButton('Review');
+
+    await enterText('Search by name', 'namaqua');
+
+    await screen.findByText('1 record');
+    expect(screen.getByText('Namaqua Bursary')).toBeOnTheScreen();
+  });
 });
 
 it('names the old and the new institution in the change log', async () => {

@@ -9,10 +9,10 @@ export type FieldName<Kind extends RecordKind = RecordKind> = {
   [Key in RecordKind]: keyof EditorRecordByKind[Key]['fields'];
 }[Kind];
 
-export type NumberType = 'integer' | 'rand' | 'decimal';
+type NumberType = 'integer' | 'rand' | 'decimal';
 /** `lines` is a list of strings, typed one per line. */
 export type TextType = NumberType | 'text' | 'url' | 'paragraph' | 'markdown' | 'lines';
-export type FieldType =
+type FieldType =
   | TextType
   | 'date'
   | 'boolean'

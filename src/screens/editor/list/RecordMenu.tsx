@@ -4,8 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {RecordSummary} from '../../../api/editor';
 import {BottomSheet} from '../../../components/BottomSheet';
 import type {Action} from '../../../components/Button';
-import {IconTile} from '../../../components/IconTile';
-import {ListRow} from '../../../components/ListRow';
+import {IconRow} from '../../../components/IconRow';
 import {getStatusAction} from '../StatusDialog';
 
 interface RecordMenuProps {
@@ -37,9 +36,10 @@ export function RecordMenu({
   return (
     <BottomSheet title={record.title} onClose={onClose}>
       {actions.map(({icon, label, onPress}) => (
-        <ListRow
+        <IconRow
           key={label}
-          leading={<IconTile icon={icon} tone="primary" size={36} />}
+          icon={icon}
+          tone="primary"
           title={label}
           onPress={() => {
             onClose();

@@ -17,6 +17,7 @@ import type {EditorScreenProps} from '../navigationTypes';
 import {useNeedsReviewCounts} from '../queries';
 import {useDebouncedValue} from '../useDebouncedValue';
 import {RecordList} from './RecordList';
+import {SpreadsheetsButton} from './SpreadsheetsButton';
 
 type StatusFilter = RecordStatus | 'all';
 
@@ -41,11 +42,7 @@ export function RecordsScreen({navigation}: EditorScreenProps<'Records'>): React
       title={t('settings.editorConsole')}
       headerActions={
         <>
-          <IconButton
-            icon="file-upload-outline"
-            label={t('editor.spreadsheets')}
-            onPress={() => navigation.navigate('Spreadsheets', {kind})}
-          />
+          <SpreadsheetsButton kind={kind} />
           <IconButton
             icon="history"
             label={t('editor.changeLog.title')}
