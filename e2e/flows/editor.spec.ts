@@ -1,5 +1,5 @@
 import {fetchCatalogue, getAttachmentUrl} from '../../src/api/catalogue';
-import {fetchRecord, updateRecord} from '../../src/api/editor';
+import {fetchRecord, fetchRecordPage, updateRecord} from '../../src/api/editor';
 import {saveApplication} from '../../src/store/applications';
 import {buildApplication} from '../../test/factories/applications';
 import {
@@ -11,6 +11,7 @@ import {
 import {AppPage} from '../support/AppPage';
 import {createSignedInClient, publishRecord, test, TITLE_PREFIX} from '../support/EditorPage';
 import {expect} from '../support/fixtures';
+import {EDITOR_EMAIL, submitSignIn} from '../support/signIn';
 
 const sourceNote = '2028 prospectus';
 
@@ -69,6 +70,40 @@ test("check 12: a learner's write to careers is refused", async ({request, edito
 
   await expect(write).rejects.toMatchObject({code: 'forbidden'});
   expect(await fetchRecord(editorClient, 'career', career.id)).toEqual(career);
+});
+
+test("an editor signs in on a fresh install and enters next year's dates", async ({
+  app,
+  editor,
+  editorClient,
+}) => {
+  const title = `${TITLE_PREFIX} Teaching Bursary`;
+  await publishRecord(
+    editorClient,
+    'bursary',
+    buildBursary({title, opensOn: '2025-04-01', closesOn: '2025-08-31'}),
+  );
+  await app.openApp({profile: null});
+  await app.selectOption('Professional');
+  await app.pressButton('Sign in to back up your plan');
+  await submitSignIn(app, EDITOR_EMAIL);
+  await app.pressButton('Settings');
+  await app.pressCard('Editor console');
+  await app.pressButton('Review');
+  await app.selectOption(/^Bursaries/);
+  await app.enterText('Search by name', title);
+  await app.pressCard(title);
+
+  await editor.pickDate('opensOn', '2027-04-01');
+  await editor.pickDate('closesOn', '2027-08-31');
+  await app.pressButton('Save');
+  await expect(app.findText('Saved')).toBeVisible();
+
+  const {bursaries} = await fetchCatalogue(editorClient);
+  expect(bursaries.find(record => record.title === title)).toMatchObject({
+    opensOn: '2027-04-01',
+    closesOn: '2027-08-31',
+  });
 });
 
 test.describe('in the console', () => {
@@ -203,6 +238,32 @@ test.describe('in the console', () => {
       topic: 'gapYear',
       audience: ['learner'],
     });
+  });
+
+  test('a retry after a lost response creates no second draft', async ({
+    app,
+    page,
+    editor,
+    editorClient,
+  }) => {
+    const title = `${TITLE_PREFIX} Retry Bursary`;
+    await editor.openNewRecord('bursary');
+    await editor.enterFields({
+      title,
+      funder: 'Karoo Trust',
+      documents: 'ID copy\nResults',
+      sourceNote,
+    });
+    await app.findByRole('checkbox', 'Science').click();
+    await page.route('**/editor/bursaries', route => route.fetch().then(() => route.abort()), {
+      times: 1,
+    });
+    await app.pressButton('Save draft');
+    await expect(app.findText('Not saved yet')).toBeVisible();
+
+    await editor.saveAndPublish();
+
+    expect((await fetchRecordPage(editorClient, 'bursary', {search: title})).total).toBe(1);
   });
 
   test("the server's first field error is scrolled into view", async ({

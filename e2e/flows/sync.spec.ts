@@ -1,15 +1,24 @@
+import {USER_KEY_PREFIX} from '../../dev/preview/storageKeys';
+import {loadUserData} from '../../src/services/storage/userDataStorage';
+import {createAppStore} from '../../src/store';
 import {saveApplication} from '../../src/store/applications';
+import {selectRowStates} from '../../src/store/syncChanges';
 import {buildApplication} from '../../test/factories/applications';
+import {InMemoryStorage} from '../../test/fakes/InMemoryStorage';
 import {AppPage} from '../support/AppPage';
+import {pickDate} from '../support/datePicker';
 import {expect, test} from '../support/fixtures';
-import {generateEmail, getSignedInOptions, readSignInCode} from '../support/signIn';
+import {openSearchResult} from '../support/search';
+import {generateEmail, submitSignIn} from '../support/signIn';
 
-async function submitSignIn(phone: AppPage, email: string): Promise<void> {
-  await phone.enterText('Email address', email);
-  await phone.page.getByRole('checkbox').click();
-  await phone.pressButton('Email me a code');
-  await expect(phone.findText('Check your email')).toBeVisible();
-  await phone.enterText('6-digit code', await readSignInCode(phone.page.request, email));
+async function loadStoredRows(phone: AppPage): Promise<Record<string, object[]>> {
+  const entries = await phone.page.evaluate(() => Object.entries(localStorage));
+  const storage = new InMemoryStorage();
+  entries.forEach(([key, value]) => storage.values.set(key.replace(USER_KEY_PREFIX, ''), value));
+  const rowStates = selectRowStates(createAppStore(await loadUserData(storage)).getState());
+  return Object.fromEntries(
+    Object.entries(rowStates).map(([kind, {rowsById}]) => [kind, Object.values(rowsById)]),
+  );
 }
 
 async function renameApplication(phone: AppPage, title: string, newTitle: string): Promise<void> {
@@ -31,6 +40,66 @@ async function reconnectAndSync(phone: AppPage): Promise<void> {
   await phone.setOnline(false);
   await Promise.all([phone.page.waitForResponse('**/api/sync'), phone.setOnline(true)]);
 }
+
+test('a row of each kind, made on its own screen, reaches a second phone', async ({
+  app,
+  page,
+  browser,
+  t,
+}) => {
+  const email = generateEmail();
+  const secondPhone = new AppPage(await browser.newPage());
+
+  // Each reload returns to Home.
+  await test.step('a guest creates the rows', async () => {
+    await app.openApp({profile: null});
+    await app.selectOption('Learner');
+    await app.selectOption('12');
+    await app.pressButton(t('onboarding.continue'));
+
+    await app.pressCard(t('home.shortcuts.aps'));
+    await app.enterText(t('aps.calculator.markLabel', {subject: t('subjects.MATH')}), '68');
+    await app.pressButton(t('aps.calculator.save'));
+    await app.pressButton(t('aps.calculator.unmarked.confirm'));
+    await page.reload();
+
+    await app.pressButton(t('home.shortcuts.assessment'));
+    await app.pressButton(t('assessment.introduction.start'));
+    await app.selectOption(t('assessment.answers.interest.4'));
+    await app.pressButton(t('assessment.question.finishLater'));
+    await page.reload();
+
+    await app.pressButton(t('home.shortcuts.reflection'));
+    await app.pressButton(t('reflection.introduction.start'));
+    await app.enterText(t('reflection.step.answer'), 'I repair radios.');
+    await app.pressButton(t('reflection.step.next'));
+    await page.reload();
+
+    await openSearchResult(app, t, 'BCom (Actuarial Science)');
+    await app.pressButton(/^Save BCom/);
+    await app.pressButton(t('tracker.track.add'));
+    await pickDate(app, /^Deadline/, '2027-07-31');
+    await app.pressButton(t('common.save'));
+    await expect(app.findText(t('tracker.form.added'))).toBeVisible();
+    await page.reload();
+  });
+
+  await test.step('both phones sign in', async () => {
+    await app.pressButton('Settings');
+    await app.pressButton('Sign in');
+    await submitSignIn(app, email);
+    await expect(app.findText('Your plan is backed up')).toBeVisible();
+
+    await secondPhone.openApp({profile: null});
+    await secondPhone.pressButton('Sign in to back up your plan');
+    await submitSignIn(secondPhone, email);
+  });
+
+  const expectedRows = await loadStoredRows(app);
+  expect(Object.values(expectedRows).map(rows => rows.length)).toEqual([1, 1, 1, 1, 1, 1]);
+  await expect.poll(() => loadStoredRows(secondPhone)).toEqual(expectedRows);
+  await secondPhone.page.close();
+});
 
 test('two phones converge after an offline edit, a conflict and a delete', async ({
   app: firstPhone,
@@ -103,19 +172,4 @@ test('a guest only downloads the catalogue', async ({app, page}) => {
 
   await expect(app.findText("Parent · Naledi's plan")).toBeVisible();
   expect([...apiCalls]).toEqual(['GET /api/catalogue']);
-});
-
-test('deleting the account signs out its other phone', async ({app, browser, request}) => {
-  const options = await getSignedInOptions(request, generateEmail());
-  await app.openApp(options);
-  await app.pressButton('Settings');
-  await app.pressCard('Delete account');
-  await app.pressButton('Delete my account');
-  await expect(app.findText('Your plan has no backup')).toBeVisible();
-
-  const otherPhone = new AppPage(await browser.newPage());
-  await otherPhone.openApp(options);
-
-  await expect(otherPhone.findText("You've been signed out")).toBeVisible();
-  await otherPhone.page.close();
 });

@@ -54,6 +54,9 @@ test('editor course form', async ({app, page, editor, t, captureScreen}) => {
   await captureScreen('editor-course-subjects');
   await app.pressCard(t('subjects.MATH'));
   await captureScreen('editor-course-subject');
+  await app.pressButton(new RegExp(`^${t('editor.subjects.level')}`));
+  await captureScreen('editor-course-subject-level');
+  await page.getByRole('radio', {checked: true}).last().click();
   await app.pressButton(t('common.close'));
   await scrollToTop(app.findText(editor.getFieldPattern('conditions')));
   await captureScreen('editor-course-conditions');

@@ -56,3 +56,18 @@ test('settings with sync problems', async ({app, page, request, t, captureScreen
   await expect(app.findText(t('settings.sync.status.failed'))).toBeVisible();
   await captureScreen('settings-sync-failed');
 });
+
+test('account deletion', async ({app, request, t, captureScreen}) => {
+  await app.openApp(await getSignedInOptions(request, generateEmail()));
+  await app.pressButton(t('home.settings'));
+  await app.pressCard(t('settings.deleteAccount.action'));
+  await app.setOnline(false);
+  await app.pressButton(t('settings.deleteAccount.confirm'));
+  await expect(app.findText(t('settings.deleteAccount.failed'))).toBeVisible();
+  await captureScreen('settings-delete-failed');
+
+  await app.setOnline(true);
+  await app.pressButton(t('settings.deleteAccount.confirm'));
+  await expect(app.findText(t('settings.deleteAccount.done'))).toBeVisible();
+  await captureScreen('settings-deleted');
+});

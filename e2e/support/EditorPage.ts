@@ -12,6 +12,7 @@ import {
 import type {RecordKind} from '../../src/api/types';
 import type {FieldName} from '../../src/screens/editor/fields/types';
 import type {AppPage} from './AppPage';
+import {pickDate} from './datePicker';
 import {expect, test as base} from './fixtures';
 import {EDITOR_EMAIL, getCredentials, getSignedInOptions} from './signIn';
 
@@ -62,9 +63,7 @@ class EditorPage {
   }
 
   async pickDate(name: FieldName, date: string): Promise<void> {
-    await this.app.pressButton(this.getFieldPattern(name));
-    await this.app.page.locator('input[type=date]').fill(date);
-    await this.app.pressButton(this.t('common.done'));
+    await pickDate(this.app, this.getFieldPattern(name), date, this.t('common.done'));
   }
 
   async chooseFile(name: string, content: string): Promise<void> {

@@ -2,12 +2,13 @@ import {randomInt} from 'node:crypto';
 import {existsSync, mkdirSync, readFileSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 
-import {test, type APIRequestContext} from '@playwright/test';
+import {expect, test, type APIRequestContext} from '@playwright/test';
 import type {UnknownAction} from '@reduxjs/toolkit';
 
 import {TOKEN_KEY} from '../../dev/preview/storageKeys';
 import type {Credentials} from '../../src/api/auth';
 import {setUser} from '../../src/store/session';
+import type {AppPage} from './AppPage';
 
 /** The development server creates this account with the editor role. */
 export const EDITOR_EMAIL = 'editor@example.com';
@@ -22,6 +23,18 @@ export async function readSignInCode(request: APIRequestContext, email: string):
   const response = await request.get('/api/dev/mail', {params: {email}, failOnStatusCode: true});
   const [latestMail] = await response.json();
   return latestMail.body.match(/\d{6}/)[0];
+}
+
+/** Completes both steps of the SignIn screen, in English. */
+export async function submitSignIn(phone: AppPage, email: string): Promise<void> {
+  await phone.enterText('Email address', email);
+  const agreement = phone.page.getByRole('checkbox');
+  if (await agreement.isVisible()) {
+    await agreement.click();
+  }
+  await phone.pressButton('Email me a code');
+  await expect(phone.findText('Check your email')).toBeVisible();
+  await phone.enterText('6-digit code', await readSignInCode(phone.page.request, email));
 }
 
 async function fetchCredentials(request: APIRequestContext, email: string): Promise<Credentials> {
