@@ -1,6 +1,7 @@
 import type {TFunction} from 'i18next';
 
 import {TOKEN_KEY} from '../../dev/preview/storageKeys';
+import {LANGUAGE_NAMES} from '../../src/i18n';
 import type {AppPage} from '../support/AppPage';
 import {expect, test} from '../support/fixtures';
 import {generateEmail, getSignedInOptions, readSignInCode} from '../support/signIn';
@@ -12,9 +13,11 @@ async function requestCode(app: AppPage, t: TFunction, email: string): Promise<v
   await expect(app.findText(t('account.code.title'))).toBeVisible();
 }
 
-test('sign-in from onboarding', async ({app, page, request, t, captureScreen}) => {
+test('sign-in from onboarding', async ({app, page, request, language, t, captureScreen}) => {
   const email = generateEmail();
   await app.openApp({profile: null});
+  await app.pressButton(t('onboarding.language', {lng: 'en', name: LANGUAGE_NAMES.en}));
+  await app.selectOption(LANGUAGE_NAMES[language]);
   await app.pressButton(t('onboarding.signIn'));
   await captureScreen('account-email');
 
@@ -39,7 +42,8 @@ test('sign-in from onboarding', async ({app, page, request, t, captureScreen}) =
   await captureScreen('account-first-sync-failed');
 
   await page.unrouteAll();
-  await page.reload();
+  await app.setOnline(false);
+  await app.setOnline(true);
   await expect(app.findText(t('onboarding.sync.empty'))).toBeVisible();
   await captureScreen('account-new');
 });

@@ -97,6 +97,7 @@ test('editor saving and change log', async ({app, editor, editorClient, t, captu
     buildCourse({institutionId: id, name: 'Bachelor of Nursing', closesOn: '2027-06-30'}),
   );
   await editor.openConsole();
+  await app.pressButton(t('editor.fields.status'));
   await app.selectOption(t('editor.statuses.published'));
   await editor.openRecord('institution', name);
   await editor.chooseFile('Prospectus 2028.pdf', '%PDF-1.7'.padEnd(2_400_000));

@@ -35,7 +35,7 @@ test('settings for an editor', async ({app, request, t, captureScreen}) => {
   await app.setOnline(false);
   await captureScreen('settings-offline');
 
-  await app.pressCard(t('settings.signOut.action'));
+  await app.pressButton(t('settings.signOut.action'));
   await captureScreen('settings-sign-out');
   await app.pressButton(t('common.cancel'));
 

@@ -80,6 +80,9 @@ export function EmailStep({values, onChange, onContinue}: EmailStepProps): React
       title={t('account.signIn')}
       footer={
         <>
+          {isSubmitted && isAgreementMissing && (
+            <FieldError message={t('account.errors.agreementMissing')} />
+          )}
           <Button
             label={t('account.email.send')}
             isLoading={codeRequest.isPending}
@@ -122,9 +125,6 @@ export function EmailStep({values, onChange, onContinue}: EmailStepProps): React
               isChecked={values.hasAgreed}
               onChange={hasAgreed => onChange({...values, hasAgreed})}
             />
-          )}
-          {isSubmitted && isAgreementMissing && (
-            <FieldError message={t('account.errors.agreementMissing')} />
           )}
         </Card>
         <RowGroup>

@@ -18,24 +18,22 @@ export function IntroHeader({icon, title, message}: IntroHeaderProps): ReactNode
   return (
     <DetailHeader>
       <View style={layout.row}>
-        <View style={[layout.fill, layout.tightStack]}>
-          <AppText role="heading" variant="headline">
-            {title}
-          </AppText>
-          <AppText tone="neutral">{message}</AppText>
-        </View>
+        <AppText role="heading" variant="headline" maxFontSizeMultiplier={1.3} style={layout.fill}>
+          {title}
+        </AppText>
         <View style={[styles.badge, {backgroundColor: colors.hero}]}>
-          <Icon name={icon} size={34} color={colors.accent} />
+          <Icon name={icon} size={28} color={colors.accent} />
         </View>
       </View>
+      <AppText tone="neutral">{message}</AppText>
     </DetailHeader>
   );
 }
 
 const styles = StyleSheet.create({
   badge: {
-    width: 64,
-    height: 64,
+    width: 52,
+    height: 52,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

@@ -26,6 +26,7 @@ describe('the record list', () => {
 
   it('offers to clear a status filter that matches nothing', async () => {
     await openConsole({catalogue: {courses}});
+    await pressButton('Status');
     await selectOption('Draft');
 
     await pressButton('Clear filters');

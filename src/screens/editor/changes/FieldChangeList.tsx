@@ -109,5 +109,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: spacing.sm,
   },
-  valueLabel: {minWidth: spacing.xxl},
+  valueLabel: {minWidth: '32%'},
 });

@@ -22,7 +22,7 @@ export function listLevelOptions(t: TFunction): Option<string>[] {
     value: String(level),
     label: joinDetails(
       t('editor.subjects.levelValue', {level}),
-      `${getLevelMinimumPercent(level)}%`,
+      `${getLevelMinimumPercent(level)}%+`,
     ),
   }));
 }

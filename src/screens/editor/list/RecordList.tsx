@@ -23,11 +23,19 @@ interface RecordListProps {
   kind: RecordKind;
   filters: RecordQuery;
   header?: ReactNode;
+  /** Shown beside the record count. */
+  filterControl?: ReactNode;
   /** By default it says that no dates need review. */
   emptyState?: ReactElement;
 }
 
-export function RecordList({kind, filters, header, emptyState}: RecordListProps): ReactNode {
+export function RecordList({
+  kind,
+  filters,
+  header,
+  filterControl,
+  emptyState,
+}: RecordListProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation<EditorNavigation>();
   const showToast = useShowToast();
@@ -57,13 +65,18 @@ export function RecordList({kind, filters, header, emptyState}: RecordListProps)
         query={query}
         renderItem={({item}) => <RecordRow record={item} onOpen={openForm} onOpenMenu={openMenu} />}
         ListHeaderComponent={
-          <View style={layout.stack}>
+          <View style={layout.tightStack}>
             {header}
-            {count > 0 && (
-              <AppText aria-live="polite" variant="captionStrong" tone="neutral">
-                {t('editor.recordCount', {count})}
+            <View style={layout.spreadRow}>
+              <AppText
+                aria-live="polite"
+                variant="captionStrong"
+                tone="neutral"
+                style={layout.shrink}>
+                {count > 0 && t('editor.recordCount', {count})}
               </AppText>
-            )}
+              {filterControl}
+            </View>
           </View>
         }
         ListEmptyComponent={

@@ -5,12 +5,12 @@ import type {RecordStatus} from '../../../api/editor';
 import type {RecordKind} from '../../../api/types';
 import {ChipRow} from '../../../components/ChipRow';
 import {EmptyState} from '../../../components/EmptyState';
+import {FilterChip} from '../../../components/FilterChip';
 import {FloatingButton} from '../../../components/FloatingButton';
 import {IconButton} from '../../../components/IconButton';
 import {NoResults} from '../../../components/NoResults';
 import {Notice} from '../../../components/Notice';
 import {SearchField} from '../../../components/SearchField';
-import {SegmentedControl} from '../../../components/SegmentedControl';
 import {Screen} from '../../../containers/Screen';
 import {KindChips} from '../KindChips';
 import type {EditorScreenProps} from '../navigationTypes';
@@ -19,22 +19,21 @@ import {useDebouncedValue} from '../useDebouncedValue';
 import {RecordList} from './RecordList';
 import {SpreadsheetsButton} from './SpreadsheetsButton';
 
-type StatusFilter = RecordStatus | 'all';
-
-const STATUS_FILTERS: StatusFilter[] = ['all', 'draft', 'published', 'retired'];
+const STATUSES: RecordStatus[] = ['draft', 'published', 'retired'];
 
 export function RecordsScreen({navigation}: EditorScreenProps<'Records'>): ReactNode {
   const {t} = useTranslation();
   const [kind, setKind] = useState<RecordKind>('course');
-  const [status, setStatus] = useState<StatusFilter>('all');
+  const [status, setStatus] = useState<RecordStatus | null>(null);
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
+  const isFiltered = search !== '' || status !== null;
   const {data: counts} = useNeedsReviewCounts();
   const reviewCount = counts ? counts.institution + counts.course + counts.bursary : 0;
 
   function clearFilters(): void {
     setSearchText('');
-    setStatus('all');
+    setStatus(null);
   }
 
   return (
@@ -64,36 +63,34 @@ export function RecordsScreen({navigation}: EditorScreenProps<'Records'>): React
       }>
       <RecordList
         kind={kind}
-        filters={{search, status: status === 'all' ? null : status}}
+        filters={{search, status}}
         header={
-          <>
-            {reviewCount > 0 && (
-              <Notice
-                tone="warning"
-                icon="calendar-alert"
-                message={t('editor.review.notice', {count: reviewCount})}
-                action={{
-                  label: t('editor.review.action'),
-                  onPress: () => navigation.navigate('NeedsReview'),
-                }}
-              />
-            )}
-            <SegmentedControl
-              label={t('editor.fields.status')}
-              options={STATUS_FILTERS.map(value => ({
-                value,
-                label: t(value === 'all' ? 'common.all' : `editor.statuses.${value}`),
-              }))}
-              value={status}
-              onChange={setStatus}
+          reviewCount > 0 &&
+          !isFiltered && (
+            <Notice
+              tone="warning"
+              icon="calendar-alert"
+              message={t('editor.review.notice', {count: reviewCount})}
+              action={{
+                label: t('editor.review.action'),
+                onPress: () => navigation.navigate('NeedsReview'),
+              }}
             />
-          </>
+          )
+        }
+        filterControl={
+          <FilterChip
+            label={t('editor.fields.status')}
+            options={STATUSES.map(value => ({value, label: t(`editor.statuses.${value}`)}))}
+            value={status}
+            onChange={setStatus}
+          />
         }
         emptyState={
-          search === '' && status === 'all' ? (
-            <EmptyState title={t('editor.empty.title')} message={t('editor.empty.message')} />
-          ) : (
+          isFiltered ? (
             <NoResults onClear={clearFilters} />
+          ) : (
+            <EmptyState title={t('editor.empty.title')} message={t('editor.empty.message')} />
           )
         }
       />

@@ -95,8 +95,6 @@ export function ImportJobScreen({navigation, route}: EditorScreenProps<'ImportJo
         <ImportPreviewList job={job} preview={preview} />
       ) : (
         <ScrollBody>
-          {job && <ImportSummary job={job} />}
-          {(job === undefined || isPollFailing) && <QueryFallback query={query} rowCount={1} />}
           {isDone && (
             <EmptyState
               icon="check-circle-outline"
@@ -104,6 +102,8 @@ export function ImportJobScreen({navigation, route}: EditorScreenProps<'ImportJo
               message={t('editor.import.doneMessage')}
             />
           )}
+          {job && <ImportSummary job={job} />}
+          {(job === undefined || isPollFailing) && <QueryFallback query={query} rowCount={1} />}
           {job?.failure && (
             <EmptyState
               icon="file-alert-outline"

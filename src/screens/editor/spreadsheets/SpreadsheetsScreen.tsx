@@ -1,7 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {createExportUrl, createImportJob, type CsvDelimiter} from '../../../api/editorSpreadsheets';
 import {AppText} from '../../../components/AppText';
@@ -45,7 +45,10 @@ export function SpreadsheetsScreen({
   return (
     <Screen title={t('editor.spreadsheets')}>
       <ScrollBody>
-        <View role="radiogroup" aria-label={t('editor.fields.type')} style={layout.wrapRow}>
+        <View
+          role="radiogroup"
+          aria-label={t('editor.fields.type')}
+          style={[layout.wrapRow, styles.chips]}>
           <KindChips value={kind} onChange={setKind} />
         </View>
         <Card>
@@ -84,3 +87,7 @@ export function SpreadsheetsScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: {rowGap: 0},
+});
