@@ -22,6 +22,7 @@ test('funding list', async ({app, t, captureScreen}) => {
 
   await app.pressButton(t('common.clearSearch'));
   await app.setOnline(false);
+  await expect(app.findText(t('funding.sections.current.title'))).toBeVisible();
   await captureScreen('funding-offline');
 });
 

@@ -1,17 +1,18 @@
-import {useDeferredValue, useLayoutEffect, useState, type ReactNode} from 'react';
+import {useLayoutEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {SearchField} from '../../components/SearchField';
 import {CatalogueGate} from '../../containers/CatalogueGate';
 import {Screen} from '../../containers/Screen';
 import type {BursaryFilters} from '../../domain/funding';
+import {useDeferredQuery} from '../../hooks/useDeferredQuery';
 import type {TabScreenProps} from '../../navigation/types';
 import {BursaryList} from './BursaryList';
 
 export function FundingScreen({route: {params}}: TabScreenProps<'Funding'>): ReactNode {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
+  const deferredQuery = useDeferredQuery(query);
   const [filters, setFilters] = useState<BursaryFilters>({});
 
   function resetSearch(initialFilters: BursaryFilters): void {

@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState, type ReactNode} from 'react';
+import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {RecordKind} from '../../api/types';
@@ -8,6 +8,7 @@ import {CatalogueGate} from '../../containers/CatalogueGate';
 import {Screen} from '../../containers/Screen';
 import {useCatalogue} from '../../context/CatalogueContext';
 import {findSearchGroups} from '../../domain/searchGroups';
+import {useDeferredQuery} from '../../hooks/useDeferredQuery';
 import {useAppSelector} from '../../store/hooks';
 import {selectRole} from '../../store/profile';
 import {SearchResultList} from './SearchResultList';
@@ -19,7 +20,7 @@ export function SearchScreen(): ReactNode {
   const role = useAppSelector(selectRole);
   const [text, setText] = useState('');
   const [selectedKind, setSelectedKind] = useState<RecordKind | null>(null);
-  const query = useDeferredValue(text.trim());
+  const query = useDeferredQuery(text.trim());
   const groups = useMemo(
     () => (catalogue && query !== '' ? findSearchGroups(catalogue, query, role) : []),
     [catalogue, query, role],
