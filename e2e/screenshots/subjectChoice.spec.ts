@@ -1,6 +1,7 @@
 import {saveSubjectChoice} from '../../src/store/subjectChoice';
 import {buildChosenSubjects} from '../../test/factories/guidance';
 import {expect, test} from '../support/fixtures';
+import {scrollToHeading} from '../support/search';
 
 test('subject choice from subjects', async ({app, t, captureScreen}) => {
   await app.openApp({profile: {grade: 9}});
@@ -34,6 +35,12 @@ test('subject choice from a career', async ({app, t, captureScreen}) => {
   await captureScreen('subjectChoice-target-search');
   await app.pressButton('Civil Engineer');
   await captureScreen('subjectChoice-target-career');
+  await app.pressButton(t('subjectChoice.target.edit'));
+  await scrollToHeading(app, t('subjectChoice.form.electives'));
+  await captureScreen('subjectChoice-target-summary');
+  await app.findText(t('subjectChoice.swap.apply')).scrollIntoViewIfNeeded();
+  await captureScreen('subjectChoice-swap');
+  await app.selectOption(t('subjectChoice.direction.target'));
   await app.pressCard('Civil Engineer');
   await app.enterText(t('subjectChoice.target.search'), 'plumber');
   await app.pressButton('Plumber');
@@ -49,6 +56,7 @@ test('subject choice with science subjects, then from a field', async ({app, t, 
   await app.pressButton(t('subjectChoice.form.more'));
   await captureScreen('subjectChoice-more');
   await app.selectOption(t('subjects.ACC'));
+  await app.findText(t('subjectChoice.swap.minorTitle')).scrollIntoViewIfNeeded();
   await captureScreen('subjectChoice-science');
   await app.selectOption(t('subjectChoice.direction.target'));
   await app.pressCard(t('subjectChoice.target.fieldPlaceholder'));

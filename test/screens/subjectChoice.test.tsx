@@ -3,7 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {GUIDE_IDS} from '../../src/domain/guideIds';
 import {saveSubjectChoice} from '../../src/store/subjectChoice';
 import {buildCareer, buildCourse, buildResource} from '../factories/catalogue';
-import {buildChosenSubjects, buildRunAction} from '../factories/guidance';
+import {buildChosenSubjects} from '../factories/guidance';
 import {buildSubjectGroup} from '../factories/marks';
 import {renderApp, restartApp, type RenderOptions} from '../support/renderApp';
 import {enterText, pressButton, pressCheckbox, selectOption} from '../support/userActions';
@@ -148,14 +148,14 @@ it('lists the subjects that a field needs', async () => {
   expect(screen.getByRole('button', {name: /1 of 1 course/})).toHaveTextContent(/Mathematics/);
 });
 
-it('starts from the career that opened it', async () => {
-  await renderApp({catalogue: CATALOGUE, actions: [buildRunAction([4, 5, 1, 1, 2, 3])]});
-  await pressButton('Discover You');
-  await pressButton('Geologist');
+it("updates the selected career's open count while subjects are edited", async () => {
+  await openSubjectChoice();
+  await selectCareer('Geologist');
+  await pressButton('Choose my subjects');
 
-  await pressButton('See which subjects to choose');
+  await selectOption('Mathematics');
 
-  expect(screen.getByRole('button', {name: 'Career: Geologist'})).toBeVisible();
+  expect(screen.getByRole('button', {name: /Geologist/})).toHaveTextContent(/open: 1 of 1/);
 });
 
 it('opens the guide of an explanation', async () => {

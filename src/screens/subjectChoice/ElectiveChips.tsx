@@ -13,7 +13,7 @@ import {
   type ChosenSubjects,
 } from '../../domain/chosenSubjects';
 import {isElective, SUBJECT_CODES} from '../../domain/subjects';
-import {layout} from '../../theme';
+import {layout, spacing} from '../../theme';
 
 const COMMON_ELECTIVES: SubjectCode[] = ['PHYS_SCI', 'LIFE_SCI', 'HIST', 'GEOG', 'ACC', 'BUS_STUD'];
 
@@ -69,6 +69,6 @@ export function ElectiveChips({choice, onChange}: ElectiveChipsProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  // A chip's touch target is taller than its outline, which already separates the rows.
-  chips: {rowGap: 0},
+  // A chip's touch target is taller than its outline, which adds to the row gap.
+  chips: {rowGap: spacing.xs},
 });

@@ -31,10 +31,12 @@ export function FieldCourses({availability}: {availability: FieldAvailability}):
         onPress={() => openCourseList(joinDetails(t(`catalogue.fields.${field}`), label), courses)}
         style={[layout.spreadRow, styles.row]}>
         <Icon name={icon} tone={tone} size={18} />
-        <AppText style={layout.fill}>{label}</AppText>
-        <AppText variant="captionStrong" tone="primary">
-          {t('catalogue.courseCount', {count: courses.length})}
-        </AppText>
+        <View style={layout.fill}>
+          <AppText>{label}</AppText>
+          <AppText variant="captionStrong" tone="primary">
+            {t('catalogue.courseCount', {count: courses.length})}
+          </AppText>
+        </View>
         <Icon name="chevron-right" size={18} />
       </Touchable>
     );

@@ -17,7 +17,7 @@ import {joinDetails} from '../../i18n/format';
 import {layout} from '../../theme';
 import {CourseFractionRow} from './CourseFractionRow';
 import {OpenTotal} from './OpenTotal';
-import {groupNeedsByLabel} from './subjectChoiceText';
+import {formatOpenCount, groupNeedsByLabel} from './subjectChoiceText';
 import {useOpenCourseList} from './useOpenCourseList';
 
 /** The subjects that undergraduate `courses` need, compared with the learner's choice. */
@@ -43,13 +43,7 @@ export function RequiredSubjects({
     <>
       {analysis && (
         <Card style={layout.tightStack}>
-          <OpenTotal
-            label={t('subjectChoice.results.total', {
-              open: analysis.openCourses.length,
-              total: analysis.totalCount,
-            })}
-            availability={analysis}
-          />
+          <OpenTotal label={formatOpenCount(analysis, t)} availability={analysis} />
         </Card>
       )}
       <SectionHeader title={t('subjectChoice.target.needs')} />

@@ -21,8 +21,10 @@ import {OpenTotal} from './OpenTotal';
 import {formatOpenPercent, formatSubjectChoiceMessage} from './subjectChoiceText';
 import {SubjectForm} from './SubjectForm';
 import {SwapNotice} from './SwapNotice';
-import {TargetPicker, type Target} from './TargetPicker';
+import type {Target} from './target';
+import {TargetPicker} from './TargetPicker';
 import {TargetSubjects} from './TargetSubjects';
+import {TargetSummary} from './TargetSummary';
 
 const DIRECTIONS = ['subjects', 'target'] as const;
 
@@ -87,6 +89,12 @@ export function SubjectChoiceScreen({
                 <SubjectForm choice={choice} />
                 {analysis ? (
                   <>
+                    <TargetSummary
+                      catalogue={catalogue}
+                      target={target}
+                      choice={choice}
+                      onPress={() => setDirection('target')}
+                    />
                     <SwapNotice
                       courses={catalogue.courses}
                       choice={choice}

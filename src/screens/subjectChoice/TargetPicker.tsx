@@ -1,19 +1,13 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {StudyField} from '../../api/types';
 import {OptionSheet} from '../../components/OptionSheet';
 import {SectionHeader} from '../../components/SectionHeader';
 import {SelectButton} from '../../components/SelectButton';
 import {findRecord, type Catalogue} from '../../domain/catalogue';
 import {FIELD_APPEARANCE, STUDY_FIELDS} from '../../theme/appearance';
 import {CareerSheet} from './CareerSheet';
-
-/** What the learner works backwards from. At most one property is set. */
-export interface Target {
-  careerId?: string;
-  field?: StudyField;
-}
+import type {Target} from './target';
 
 interface TargetPickerProps {
   catalogue: Catalogue;

@@ -3,11 +3,10 @@ import {useTranslation} from 'react-i18next';
 
 import {EmptyState} from '../../components/EmptyState';
 import {Notice} from '../../components/Notice';
-import {findRecord, getCareerCourses, type Catalogue} from '../../domain/catalogue';
+import type {Catalogue} from '../../domain/catalogue';
 import type {ChosenSubjects} from '../../domain/chosenSubjects';
-import {isUndergraduateCourse} from '../../domain/eligibility';
 import {RequiredSubjects} from './RequiredSubjects';
-import type {Target} from './TargetPicker';
+import {resolveTarget, type Target} from './target';
 
 interface TargetSubjectsProps {
   catalogue: Catalogue;
@@ -15,14 +14,10 @@ interface TargetSubjectsProps {
   choice: ChosenSubjects;
 }
 
-export function TargetSubjects({
-  catalogue,
-  target: {careerId, field},
-  choice,
-}: TargetSubjectsProps): ReactNode {
+export function TargetSubjects({catalogue, target, choice}: TargetSubjectsProps): ReactNode {
   const {t} = useTranslation();
-  const career = careerId ? findRecord(catalogue, 'career', careerId) : undefined;
-  if (!career && !field) {
+  const resolvedTarget = resolveTarget(catalogue, target);
+  if (resolvedTarget === null) {
     return (
       <EmptyState
         title={t('subjectChoice.target.emptyTitle')}
@@ -30,10 +25,7 @@ export function TargetSubjects({
       />
     );
   }
-  const targetCourses = career
-    ? getCareerCourses(catalogue, career)
-    : catalogue.courses.filter(course => course.field === field);
-  const courses = targetCourses.filter(isUndergraduateCourse);
+  const {career, courses} = resolvedTarget;
   return (
     <>
       {courses.length > 0 ? (

@@ -34,6 +34,13 @@ export function groupNeedsByLabel(needs: SubjectNeed[], t: TFunction): NeedGroup
     .sort((left, right) => right.courses.length - left.courses.length);
 }
 
+export function formatOpenCount(
+  {openCourses, totalCount}: CourseAvailability,
+  t: TFunction,
+): string {
+  return t('subjectChoice.results.total', {open: openCourses.length, total: totalCount});
+}
+
 export function formatOpenPercent(availability: CourseAvailability, t: TFunction): string {
   return t('subjectChoice.results.percent', {
     percent: Math.round(100 * getOpenFraction(availability)),
