@@ -1,9 +1,9 @@
 import {screen} from '@testing-library/react-native';
 
-import {buildResource} from '../factories/catalogue';
+import {buildBursary, buildResource} from '../factories/catalogue';
 import {buildReflectionAction} from '../factories/guidance';
 import {renderApp, restartApp, type RenderOptions, type TestContext} from '../support/renderApp';
-import {enterText, pressButton} from '../support/userActions';
+import {enterText, openTab, pressButton} from '../support/userActions';
 
 const OVERSIZED_ANSWER = `${'a'.repeat(5_000)} end`;
 const TWO_REFLECTIONS = [
@@ -124,6 +124,18 @@ it('lists only the guides for the role', async () => {
 
   expect(await screen.findByText('Choose an MBA')).toBeVisible();
   expect(screen.queryByText('Plan a gap year')).toBeNull();
+});
+
+it('opens Funding without its previous search', async () => {
+  await renderApp({actions: TWO_REFLECTIONS, catalogue: {bursaries: [buildBursary()]}});
+  await openTab('Funding');
+  await enterText('Search bursaries and funders', 'aviation');
+  await openTab('Home');
+  await pressButton('Reflection');
+
+  await pressButton('Find funding');
+
+  expect(await screen.findByText('1 bursary')).toBeVisible();
 });
 
 it('sends the text within the limit to the advisor for a summary', async () => {

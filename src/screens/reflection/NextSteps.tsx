@@ -44,7 +44,8 @@ const DIRECTORIES = {
     tone: 'warning',
     route: createExploreRoute({kind: 'institution', institutionType: 'mbaSchool'}),
   },
-  funding: {icon: 'hand-coin', tone: 'success', route: {screen: 'Funding'}},
+  // Empty parameters clear the tab's previous search and filters.
+  funding: {icon: 'hand-coin', tone: 'success', route: {screen: 'Funding', params: {}}},
 } satisfies Record<string, Appearance & {route: TabRoute}>;
 
 const DIRECTORY_NAMES_BY_ROLE: Record<Role, (keyof typeof DIRECTORIES)[]> = {
@@ -52,7 +53,7 @@ const DIRECTORY_NAMES_BY_ROLE: Record<Role, (keyof typeof DIRECTORIES)[]> = {
   parent: ['careers', 'courses', 'funding'],
   teacher: ['careers', 'postgraduate', 'funding'],
   graduate: ['careers', 'postgraduate', 'tvet', 'funding'],
-  professional: ['mba', 'abroad', 'postgraduate', 'careers'],
+  professional: ['mba', 'abroad', 'postgraduate', 'careers', 'funding'],
 };
 
 /** The directories and guides that suit the user's role. */
