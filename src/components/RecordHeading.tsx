@@ -1,10 +1,13 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {layout} from '../theme';
 import type {Appearance} from '../theme/appearance';
 import {AppText} from './AppText';
 import {IconTile} from './IconTile';
+
+// In a narrower window the headline size breaks a word such as "Telecommunications".
+const FULL_LAYOUT_MIN_WIDTH = 360;
 
 interface RecordHeadingProps extends Appearance {
   title: string;
@@ -14,11 +17,16 @@ interface RecordHeadingProps extends Appearance {
 
 /** The icon and title in a `DetailHeader`. */
 export function RecordHeading({title, children, ...appearance}: RecordHeadingProps): ReactNode {
+  const {width, fontScale} = useWindowDimensions();
+  const isCompact = width < FULL_LAYOUT_MIN_WIDTH * fontScale;
   return (
     <View style={layout.row}>
-      <IconTile {...appearance} size={64} />
+      <IconTile {...appearance} size={isCompact ? 48 : 64} />
       <View style={[layout.fill, layout.tightStack]}>
-        <AppText role="heading" variant="headline" maxFontSizeMultiplier={1.4}>
+        <AppText
+          role="heading"
+          variant={isCompact ? 'title' : 'headline'}
+          maxFontSizeMultiplier={1.4}>
           {title}
         </AppText>
         {children}

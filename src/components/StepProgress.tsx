@@ -20,7 +20,7 @@ export function StepProgress({label, fraction, action}: StepProgressProps): Reac
   return (
     <View style={styles.container}>
       <View style={layout.spreadRow}>
-        <AppText variant="bodyStrong" style={layout.shrink}>
+        <AppText variant="bodyStrong" style={styles.label}>
           {label}
         </AppText>
         <TextLink {...action} />
@@ -36,4 +36,5 @@ export function StepProgress({label, fraction, action}: StepProgressProps): Reac
 
 const styles = StyleSheet.create({
   container: {marginTop: -spacing.xs},
+  label: {flex: 1, minWidth: '50%', paddingVertical: spacing.xs},
 });

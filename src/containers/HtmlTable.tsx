@@ -20,6 +20,10 @@ import {spacing} from '../theme';
 // A narrower column breaks a word of twelve letters, such as "Postgraduate".
 const MIN_COLUMN_WIDTH = 108;
 
+function useMinColumnWidth(): number {
+  return MIN_COLUMN_WIDTH * useWindowDimensions().fontScale;
+}
+
 function getTextContent(node: TNode): string {
   return node.type === 'text' ? node.data : node.children.map(getTextContent).join('');
 }
@@ -64,14 +68,15 @@ function TableCard({table, onOpen}: {table: TNode; onOpen: () => void}): ReactNo
 export function HtmlTable({TDefaultRenderer, ...props}: CustomRendererProps<TBlock>): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {width, fontScale} = useWindowDimensions();
+  const contentWidth = useWindowDimensions().width - 2 * spacing.lg;
+  const minColumnWidth = useMinColumnWidth();
   const table = props.tnode;
 
   function openTable(): void {
     navigation.navigate('GuideTable', {tableHtml: domNodeToHTMLString(table.domNode)});
   }
 
-  if (countColumns(table) * MIN_COLUMN_WIDTH * fontScale > width - 2 * spacing.lg) {
+  if (countColumns(table) * minColumnWidth > contentWidth) {
     return <TableCard table={table} onOpen={openTable} />;
   }
   return (
@@ -89,16 +94,14 @@ export function HtmlTableCell({
   style,
   ...props
 }: CustomRendererProps<TBlock>): ReactNode {
-  const isFirstColumn = props.renderIndex === 0;
-  return (
-    <TDefaultRenderer {...props} style={[style, styles.cell, isFirstColumn && styles.labelCell]} />
-  );
+  const flexBasis = useMinColumnWidth();
+  // The first column holds short labels, so it takes less of the remaining width.
+  const flexGrow = props.renderIndex === 0 ? 1 : 4;
+  return <TDefaultRenderer {...props} style={[style, styles.cell, {flexBasis, flexGrow}]} />;
 }
 
 const styles = StyleSheet.create({
   card: {marginBottom: spacing.md},
   footer: {alignItems: 'flex-end'},
-  cell: {flexBasis: MIN_COLUMN_WIDTH, flexGrow: 4, flexShrink: 1, padding: spacing.sm},
-  // The first column holds short labels.
-  labelCell: {flexGrow: 1},
+  cell: {flexShrink: 1, padding: spacing.sm},
 });

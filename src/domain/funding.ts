@@ -57,12 +57,12 @@ function getSortKey(closesOn: IsoDate | null, today: IsoDate): SortKey {
 }
 
 // The date arithmetic would otherwise take most of the time of each search keystroke.
-const getSortKeyOnce = weakMapMemoize(getSortKey);
+const getCachedSortKey = weakMapMemoize(getSortKey);
 
 /** Returns the non-empty sections in display order, each with its nearest closing date first. */
 export function groupBursaries(bursaries: readonly Bursary[], today: IsoDate): BursarySection[] {
   const entries = bursaries
-    .map(bursary => ({bursary, sortKey: getSortKeyOnce(bursary.closesOn, today)}))
+    .map(bursary => ({bursary, sortKey: getCachedSortKey(bursary.closesOn, today)}))
     .sort((left, right) => left.sortKey.daysLeft - right.sortKey.daysLeft);
   return SECTION_NAMES.map(name => ({
     name,

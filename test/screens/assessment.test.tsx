@@ -97,6 +97,6 @@ it('shares the interests and careers', async () => {
   await pressButton('Share');
 
   expect(services.shareSheet.messages).toEqual([
-    `My top interests on Tsela are ${INVESTIGATIVE_TITLE}.\n\nCareers that match me:\n• Geologist`,
+    `My top interests on Tsela are ${INVESTIGATIVE_TITLE}.\n\n*Careers that match me:*\n• Geologist`,
   ]);
 });

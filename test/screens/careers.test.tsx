@@ -1,10 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
 import type {Course} from '../../src/api/types';
-import {calculateInterestScores, getItemCode, ITEM_COUNT} from '../../src/domain/assessment';
-import {saveAssessmentRun} from '../../src/store/assessmentRuns';
-import {createRowId} from '../../src/store/rowSlice';
 import {buildBursary, buildCareer, buildCourse} from '../factories/catalogue';
+import {buildRunAction} from '../factories/guidance';
 import {buildMarks} from '../factories/marks';
 import {renderApp, type RenderOptions} from '../support/renderApp';
 import {listTexts, openSearchResult, pressCard} from '../support/search';
@@ -78,17 +76,7 @@ it('opens the full list of courses', async () => {
 });
 
 it('marks a career that the latest assessment matched', async () => {
-  const answers = Array.from({length: ITEM_COUNT}, (_, index) =>
-    getItemCode(index) === 'I' ? 5 : 1,
-  );
-  const run = {
-    id: createRowId(),
-    answers,
-    interestScores: calculateInterestScores(answers),
-    completedAt: '2027-01-05T10:00:00.000Z',
-  };
-
-  await openCareer([], {actions: [saveAssessmentRun(run)]});
+  await openCareer([], {actions: [buildRunAction([1, 5, 1, 1, 1, 1])]});
 
   expect(screen.getByText('Matches you')).toBeVisible();
 });

@@ -1,21 +1,17 @@
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import type {Bursary} from '../../api/types';
+import {BursaryPills} from '../../components/BursaryPills';
 import {DateTile} from '../../components/DateTile';
 import {IconLabel} from '../../components/IconLabel';
 import {IconTile} from '../../components/IconTile';
-import {Pill} from '../../components/Pill';
 import {SummaryCard} from '../../components/SummaryCard';
-import {ClosingSoonPill, WindowStatusPill, type WindowProps} from '../../components/WindowPills';
+import type {WindowProps} from '../../components/WindowPills';
 import {useToday} from '../../context/TodayContext';
-import {getWindowStatus} from '../../domain/applicationWindow';
 import {countDaysBetween} from '../../domain/dates';
 import {useOpenRecord} from '../../hooks/useOpenRecord';
-import {formatClosingDate} from '../../i18n/catalogueText';
 import {joinDetails} from '../../i18n/format';
-import {layout} from '../../theme';
 import {getDeadlineTone} from '../../theme/appearance';
 import {SaveButton} from '../SaveButton';
 
@@ -40,13 +36,7 @@ export const BursaryCard = memo(({bursary}: {bursary: Bursary}): ReactNode => {
       accessory={<SaveButton kind="bursary" refId={bursary.id} title={bursary.title} />}
       onPress={() => openRecord({kind: 'bursary', id: bursary.id})}>
       {bursary.valueText !== null && <IconLabel icon="cash-multiple" label={bursary.valueText} />}
-      <View style={layout.wrapRow}>
-        <WindowStatusPill window={bursary} today={today} />
-        <ClosingSoonPill window={bursary} today={today} />
-        {getWindowStatus(bursary, today) === 'closed' && (
-          <Pill tone="info" icon="calendar-question" label={formatClosingDate(bursary, today, t)} />
-        )}
-      </View>
+      <BursaryPills window={bursary} today={today} />
     </SummaryCard>
   );
 });

@@ -24,7 +24,8 @@ export const CareerCard = memo(({career, children}: CareerCardProps): ReactNode 
     <SummaryCard
       leading={<IconTile {...FIELD_APPEARANCE[career.field]} />}
       title={career.title}
-      subtitle={joinDetails(t(`catalogue.fields.${career.field}`), formatDemand(career, t))}
+      // Demand is first, so that truncation does not remove its "(estimate)".
+      subtitle={joinDetails(formatDemand(career, t), t(`catalogue.fields.${career.field}`))}
       accessory={<SaveButton kind="career" refId={career.id} title={career.title} />}
       onPress={() => openRecord({kind: 'career', id: career.id})}>
       {children ?? <AppText numberOfLines={2}>{career.summary}</AppText>}

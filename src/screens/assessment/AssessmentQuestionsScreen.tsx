@@ -24,7 +24,8 @@ export function AssessmentQuestionsScreen({
   navigation,
 }: RootScreenProps<'AssessmentQuestions'>): ReactNode {
   const {t} = useTranslation();
-  const isCompact = useWindowDimensions().height < FULL_LAYOUT_MIN_HEIGHT;
+  const {height, fontScale} = useWindowDimensions();
+  const isCompact = height < FULL_LAYOUT_MIN_HEIGHT * fontScale;
   const closeQuestions = (): void => navigation.popTo('Assessment');
   const {itemIndex, answers, submitAnswer, showPreviousItem} = useQuestionnaire(closeQuestions);
   const {name, kind, icon} = ASSESSMENT_ITEMS[itemIndex]!;

@@ -7,9 +7,7 @@ import {View} from 'react-native';
 import type {AssessmentRun, InterestCode} from '../../api/types';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
 import {IconButton} from '../../components/IconButton';
-import {Notice} from '../../components/Notice';
 import {ScrollBody} from '../../components/ScrollBody';
 import {SectionHeader} from '../../components/SectionHeader';
 import {TextLink} from '../../components/TextLink';
@@ -21,11 +19,12 @@ import type {CareerMatch} from '../../domain/careerRanking';
 import {useCareerMatches} from '../../hooks/useCareerMatches';
 import {useOpenLink} from '../../hooks/useOpenLink';
 import {useShareText} from '../../hooks/useShareText';
+import {formatBulletList, joinParagraphs} from '../../i18n/shareMessage';
 import type {RootNavigation} from '../../navigation/types';
 import {CareerMatchCard} from './CareerMatchCard';
 import {formatInterests} from './interests';
 import {InterestSummary} from './InterestSummary';
-import {ResumeControls} from './ResumeControls';
+import {ResumeCard} from './ResumeCard';
 
 const ONET_LICENCE_URL = 'https://creativecommons.org/licenses/by/4.0/';
 
@@ -35,18 +34,16 @@ interface AssessmentResultsProps {
   incompleteRun: AssessmentRun | null;
 }
 
-function formatShareText(topCodes: InterestCode[], matches: CareerMatch[], t: TFunction): string {
-  const lines: string[] = [
-    t('assessment.share.interests', {interests: formatInterests(topCodes, t)}),
-  ];
-  if (matches.length > 0) {
-    lines.push(
-      '',
-      t('assessment.share.careers'),
-      ...matches.map(({career}) => `• ${career.title}`),
-    );
-  }
-  return lines.join('\n');
+function formatResultsMessage(
+  topCodes: InterestCode[],
+  matches: CareerMatch[],
+  t: TFunction,
+): string {
+  const careerTitles = matches.map(({career}) => career.title);
+  return joinParagraphs(
+    [t('assessment.share.interests', {interests: formatInterests(topCodes, t)})],
+    formatBulletList(t('assessment.share.careers'), careerTitles),
+  );
 }
 
 export function AssessmentResults({
@@ -77,7 +74,7 @@ export function AssessmentResults({
           <IconButton
             icon="share-variant-outline"
             label={t('common.share')}
-            onPress={() => shareText(formatShareText(topCodes, matches, t))}
+            onPress={() => shareText(formatResultsMessage(topCodes, matches, t))}
           />
         )
       }
@@ -85,10 +82,7 @@ export function AssessmentResults({
       {/* A new key scrolls to the top when a retake starts or ends. */}
       <ScrollBody key={`${completedRun.id}:${incompleteRun?.id}`}>
         {incompleteRun && (
-          <Card>
-            <AppText tone="neutral">{t('assessment.resume.retakeMessage')}</AppText>
-            <ResumeControls run={incompleteRun} />
-          </Card>
+          <ResumeCard run={incompleteRun} message={t('assessment.resume.retakeMessage')} />
         )}
         <InterestSummary scores={scores} />
         {hasTopCodes && (
@@ -112,7 +106,7 @@ export function AssessmentResults({
           label={t('assessment.results.browse')}
           onPress={() => navigation.popTo('Tabs', {screen: 'Explore', params: {kind: 'career'}})}
         />
-        <Notice tone="neutral" message={t('assessment.results.limits')} />
+        <AppText tone="neutral">{t('assessment.results.limits')}</AppText>
         {matches.length > 0 && (
           <View>
             <AppText variant="caption" tone="neutral">

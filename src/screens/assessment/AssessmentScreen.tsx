@@ -12,7 +12,7 @@ import type {RootScreenProps} from '../../navigation/types';
 import {selectIncompleteRun, selectLatestCompletedRun} from '../../store/assessmentRuns';
 import {useAppSelector} from '../../store/hooks';
 import {AssessmentResults} from './AssessmentResults';
-import {ResumeControls} from './ResumeControls';
+import {ResumeCard} from './ResumeCard';
 
 const INTRODUCTION_ROWS = [
   {name: 'length', icon: 'timer-outline', tone: 'info'},
@@ -33,9 +33,7 @@ export function AssessmentScreen({navigation}: RootScreenProps<'Assessment'>): R
     <Screen
       title={t('assessment.title')}
       footer={
-        incompleteRun ? (
-          <ResumeControls run={incompleteRun} />
-        ) : (
+        !incompleteRun && (
           <Button
             label={t('assessment.introduction.start')}
             onPress={() => navigation.navigate('AssessmentQuestions')}
@@ -47,6 +45,7 @@ export function AssessmentScreen({navigation}: RootScreenProps<'Assessment'>): R
           title={t(`assessment.${stage}.title`)}
           message={t(`assessment.${stage}.message`)}
         />
+        {incompleteRun && <ResumeCard run={incompleteRun} />}
         <RowGroup>
           {INTRODUCTION_ROWS.map(({name, ...appearance}) => (
             <ListRow

@@ -1,22 +1,17 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {Bursary} from '../../api/types';
 import {AppText} from '../../components/AppText';
+import {BursaryPills} from '../../components/BursaryPills';
 import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {IconTile} from '../../components/IconTile';
-import {Pill} from '../../components/Pill';
-import {ClosingSoonPill, WindowStatusPill} from '../../components/WindowPills';
 import {useToday} from '../../context/TodayContext';
-import {getWindowStatus} from '../../domain/applicationWindow';
 import {useOpenRecord} from '../../hooks/useOpenRecord';
-import {formatClosingDate} from '../../i18n/catalogueText';
 import {layout, useTheme} from '../../theme';
 
 export function FeaturedBursaryCard({bursary}: {bursary: Bursary}): ReactNode {
-  const {t} = useTranslation();
   const {colors} = useTheme();
   const {sastDate} = useToday();
   const openRecord = useOpenRecord();
@@ -34,18 +29,7 @@ export function FeaturedBursaryCard({bursary}: {bursary: Bursary}): ReactNode {
         </View>
         <Icon name="chevron-right" color={colors.onHero} />
       </View>
-      <View style={layout.wrapRow}>
-        <WindowStatusPill window={bursary} today={sastDate} />
-        {getWindowStatus(bursary, sastDate) === 'closed' ? (
-          <Pill
-            tone="info"
-            icon="calendar-question"
-            label={formatClosingDate(bursary, sastDate, t)}
-          />
-        ) : (
-          <ClosingSoonPill window={bursary} today={sastDate} />
-        )}
-      </View>
+      <BursaryPills window={bursary} today={sastDate} />
     </Card>
   );
 }

@@ -93,5 +93,5 @@ export function SearchSuggestions({onSelect}: {onSelect: (query: string) => void
 
 const styles = StyleSheet.create({
   card: {gap: spacing.sm},
-  chips: {rowGap: 0},
+  chips: {rowGap: spacing.xs},
 });

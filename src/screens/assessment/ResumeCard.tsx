@@ -7,13 +7,14 @@ import type {AssessmentRun} from '../../api/types';
 import {ActionDialog} from '../../components/ActionDialog';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
 import {ProgressBar} from '../../components/ProgressBar';
 import {ITEM_COUNT} from '../../domain/assessment';
 import {deleteAssessmentRun} from '../../store/assessmentRuns';
 import {useAppDispatch} from '../../store/hooks';
 import {layout} from '../../theme';
 
-export function ResumeControls({run}: {run: AssessmentRun}): ReactNode {
+export function ResumeCard({run, message}: {run: AssessmentRun; message?: string}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -27,7 +28,8 @@ export function ResumeControls({run}: {run: AssessmentRun}): ReactNode {
   }
 
   return (
-    <View style={layout.stack}>
+    <Card>
+      {message !== undefined && <AppText tone="neutral">{message}</AppText>}
       <AppText variant="subtitle">
         {t('assessment.resume.progress', {answered: answerCount, total: ITEM_COUNT})}
       </AppText>
@@ -58,6 +60,6 @@ export function ResumeControls({run}: {run: AssessmentRun}): ReactNode {
           onCancel={() => setIsConfirming(false)}
         />
       )}
-    </View>
+    </Card>
   );
 }
