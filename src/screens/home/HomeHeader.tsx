@@ -13,7 +13,7 @@ import {joinDetails} from '../../i18n/format';
 import {useAppSelector} from '../../store/hooks';
 import {selectProfile} from '../../store/profile';
 import {selectSavedItems} from '../../store/savedItems';
-import {layout, radius, useTheme} from '../../theme';
+import {layout, radius, spacing, useTheme} from '../../theme';
 import {ROLE_APPEARANCE} from '../../theme/appearance';
 
 function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
@@ -32,7 +32,7 @@ export function Greeting(): ReactNode {
   }
   const {role, grade, childName} = profile;
   return (
-    <View style={layout.row}>
+    <View style={[layout.row, styles.greeting]}>
       <View style={[styles.avatar, {backgroundColor: colors.surface, borderColor: colors.primary}]}>
         <Icon name={ROLE_APPEARANCE[role].icon} tone="primary" />
       </View>
@@ -55,13 +55,13 @@ export function Greeting(): ReactNode {
 export function HomeActions(): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const total = useAppSelector(selectSavedItems).length;
+  const savedCount = useAppSelector(selectSavedItems).length;
   return (
     <>
       <Chip
         icon="bookmark-outline"
-        label={String(total)}
-        aria-label={t('home.saved', {total})}
+        label={String(savedCount)}
+        aria-label={t('home.saved', {total: savedCount})}
         onPress={() => navigation.navigate('Saved')}
       />
       <IconButton
@@ -89,6 +89,7 @@ export function SearchButton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  greeting: {paddingVertical: spacing.xs},
   avatar: {
     width: 44,
     height: 44,

@@ -20,7 +20,7 @@ import {FirstSyncNotice} from './FirstSyncNotice';
 export function OnboardingScreen({navigation}: RootScreenProps<'Onboarding'>): ReactNode {
   const {t, i18n} = useTranslation();
   const dispatch = useAppDispatch();
-  const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const {user, clearLocalData} = useSession();
   const values = useAppSelector(selectOnboardingDraft);
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -36,7 +36,7 @@ export function OnboardingScreen({navigation}: RootScreenProps<'Onboarding'>): R
   // On a small phone the field that a role adds would appear below the fold.
   function revealAddedField(): void {
     if (values.role !== null) {
-      scrollView.current?.scrollToEnd();
+      scrollViewRef.current?.scrollToEnd();
     }
   }
 
@@ -68,7 +68,7 @@ export function OnboardingScreen({navigation}: RootScreenProps<'Onboarding'>): R
           )}
         </>
       }>
-      <ScrollBody ref={scrollView} onContentSizeChange={revealAddedField}>
+      <ScrollBody ref={scrollViewRef} onContentSizeChange={revealAddedField}>
         <BrandHeader />
         {user && <FirstSyncNotice />}
         <ProfileFields values={values} onChange={draft => dispatch(setOnboardingDraft(draft))} />

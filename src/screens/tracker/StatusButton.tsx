@@ -8,7 +8,7 @@ import type {NextStatus} from '../../domain/applications';
 import {STATUS_APPEARANCE} from './statusAppearance';
 import {useUpdateApplication} from './useUpdateApplication';
 
-// The button takes the next move at once, which the second tap of a double tap would then make.
+// A press changes `nextStatus` at once, so the second tap of a double tap would make another move.
 const MIN_PRESS_INTERVAL_MILLISECONDS = 800;
 
 interface StatusButtonProps {
