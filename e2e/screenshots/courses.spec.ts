@@ -34,6 +34,9 @@ test('course detail with overlapping subject groups', async ({app, t, captureScr
     await scrollToText(app, t('courses.requirements.actual'));
     await captureScreen(`course-${screenshotName}`);
     await app.pressButton(t('compare.title'));
+    // The toast's action also dismisses it, so that it covers no later capture.
+    await app.pressButton(t('compare.view'));
+    await app.pressButton(t('common.back'));
     await app.pressButton(t('common.back'));
   }
   await captureScreen('explore-unconfirmed');

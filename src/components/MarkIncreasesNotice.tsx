@@ -23,10 +23,10 @@ export function MarkIncreasesNotice({title, increases}: MarkIncreasesNoticeProps
       message={t('courses.closestWay.message', {count: increases.length})}>
       {increases.map(({subjectCode, increase, targetPercent}) => (
         <View key={subjectCode} accessible style={[layout.spreadRow, styles.row]}>
-          <AppText tone="warning" style={layout.shrink}>
+          <AppText tone="warning" style={styles.subject}>
             {formatSubjectName(subjectCode, t)}
           </AppText>
-          <AppText variant="bodyStrong" tone="warning" style={styles.increase}>
+          <AppText variant="bodyStrong" tone="warning" style={layout.shrink}>
             {t('courses.closestWay.increase', {increase, targetPercent})}
           </AppText>
         </View>
@@ -37,5 +37,5 @@ export function MarkIncreasesNotice({title, increases}: MarkIncreasesNoticeProps
 
 const styles = StyleSheet.create({
   row: {flexWrap: 'wrap', rowGap: 0, marginTop: spacing.xs},
-  increase: {marginLeft: 'auto'},
+  subject: {flexGrow: 1, flexBasis: '40%'},
 });

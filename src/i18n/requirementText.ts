@@ -34,7 +34,13 @@ export interface RequirementText {
 }
 
 function formatMinimum({minLevel, minPercent}: SubjectOption, t: TFunction): string {
-  return minPercent ? `${minPercent}%` : t('courses.requirements.level', {level: minLevel});
+  if (minPercent) {
+    return `${minPercent}%`;
+  }
+  // Level 1 starts at 0%.
+  return minLevel === 1
+    ? t('courses.requirements.anyMark')
+    : t('courses.requirements.level', {level: minLevel});
 }
 
 /** "English" at either level, "Another language" for any other language, or the subject's name. */

@@ -56,3 +56,7 @@ it('names a group of home languages by its level', () => {
     '• Home Language: Level 4\n• Matric pass',
   );
 });
+
+it('states a minimum of level 1 as any mark', () => {
+  expect(formatGroups([{MATH: 6, ACC: 1}])).toContain('Or Accounting: Any mark');
+});
