@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {Course} from '../../api/types';
 import {AppText} from '../../components/AppText';
@@ -9,9 +9,12 @@ import {useEligibility} from '../../hooks/useEligibility';
 import {formatScaleName, formatScoreValue} from '../../i18n/admissionText';
 import {layout, spacing} from '../../theme';
 
+const MIN_TILE_WIDTH = 88;
+
 function FactTile({label, value}: {label: string; value: string}): ReactNode {
+  const {fontScale} = useWindowDimensions();
   return (
-    <Card style={styles.tile}>
+    <Card style={[styles.tile, {flexBasis: MIN_TILE_WIDTH * fontScale}]}>
       <AppText variant="subtitle" isCentered>
         {value}
       </AppText>
@@ -52,7 +55,6 @@ const styles = StyleSheet.create({
   tiles: {gap: spacing.sm},
   tile: {
     flexGrow: 1,
-    flexBasis: 88,
     justifyContent: 'center',
     gap: 0,
     paddingHorizontal: spacing.xs,

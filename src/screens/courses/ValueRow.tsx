@@ -1,12 +1,12 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {layout} from '../../theme';
 
 export function ValueRow({label, value}: {label: string; value: string}): ReactNode {
   return (
-    <View style={layout.spreadRow}>
+    <View style={[layout.spreadRow, styles.row]}>
       <AppText tone="neutral" style={layout.shrink}>
         {label}
       </AppText>
@@ -16,3 +16,7 @@ export function ValueRow({label, value}: {label: string; value: string}): ReactN
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {flexWrap: 'wrap', rowGap: 0},
+});
