@@ -1,8 +1,9 @@
 import {useDeferredValue, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {Chip} from '../../components/Chip';
+import {ChipRow} from '../../components/ChipRow';
 import {SearchField} from '../../components/SearchField';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {CatalogueGate} from '../../containers/CatalogueGate';
@@ -23,6 +24,7 @@ const EMPTY_FILTERS: Record<ExploreKind, ExploreFilters> = {
 
 export function ExploreScreen({navigation, route}: TabScreenProps<'Explore'>): ReactNode {
   const {t} = useTranslation();
+  const {width: windowWidth} = useWindowDimensions();
   const [comparedCourses] = useComparedCourses();
   const [kind, setKind] = useState<ExploreKind>('course');
   const [query, setQuery] = useState('');
@@ -61,13 +63,8 @@ export function ExploreScreen({navigation, route}: TabScreenProps<'Explore'>): R
             onChangeText={setQuery}
           />
           {/* Long labels scroll, since a second line would stay pinned above the list. */}
-          <ScrollView
-            horizontal
-            keyboardShouldPersistTaps="handled"
-            showsHorizontalScrollIndicator={false}
-            style={styles.kinds}
-            contentContainerStyle={styles.kindsContent}>
-            <View style={styles.kindsControl}>
+          <ChipRow>
+            <View style={{minWidth: windowWidth - 2 * spacing.lg}}>
               <SegmentedControl
                 label={t('explore.kinds')}
                 options={KINDS.map(value => ({value, label: t(`catalogue.kinds.${value}`)}))}
@@ -75,7 +72,7 @@ export function ExploreScreen({navigation, route}: TabScreenProps<'Explore'>): R
                 onChange={setKind}
               />
             </View>
-          </ScrollView>
+          </ChipRow>
         </>
       }>
       <CatalogueGate>
@@ -97,9 +94,3 @@ export function ExploreScreen({navigation, route}: TabScreenProps<'Explore'>): R
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  kinds: {flexGrow: 0, marginHorizontal: -spacing.lg},
-  kindsContent: {flexGrow: 1, paddingHorizontal: spacing.lg},
-  kindsControl: {flexGrow: 1},
-});
