@@ -1,3 +1,5 @@
+import {saveApplication} from '../../src/store/applications';
+import {buildApplication} from '../../test/factories/applications';
 import type {AppPage} from '../support/AppPage';
 import {expect, test} from '../support/fixtures';
 
@@ -64,4 +66,16 @@ test("a new parent follows a child's application to the offer's reply date", asy
   await app.pressButton('See all');
   await expect(app.findByRole('heading', "Naledi's tracker")).toBeVisible();
   await expect(app.findByRole('heading', 'Accepted')).toBeVisible();
+});
+
+test('calendar days are at least 44 points apart on a 320-point phone', async ({app, page}) => {
+  await page.setViewportSize({width: 320, height: 568});
+  await app.openApp({actions: [saveApplication(buildApplication())]});
+  await app.openTab('Tracker');
+  await app.selectOption('Calendar');
+
+  const mondayBox = await app.findByRole('checkbox', '4 Jan 2027').boundingBox();
+  const tuesdayBox = await app.findByRole('checkbox', '5 Jan 2027').boundingBox();
+
+  expect(tuesdayBox!.x - mondayBox!.x).toBeGreaterThanOrEqual(44);
 });
