@@ -1,44 +1,20 @@
-import {fireEventAsync, screen, waitFor, within} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {buildErrorResponse, dropConnection} from '../../../dev/api-stub/types';
+import {buildCourse, buildInstitution, buildResource} from '../../factories/catalogue';
 import {
-  buildBursary,
-  buildCourse,
-  buildInstitution,
-  buildResource,
-} from '../../factories/catalogue';
-import {chooseFile, openConsole} from '../../support/editorConsole';
-import {EDITOR_EMAIL, submitSignIn} from '../../support/session';
+  BURSARY,
+  chooseFile,
+  confirmDialog,
+  openBursary,
+  openConsole,
+  saveForm,
+} from '../../support/editorConsole';
 import {pickSubject} from '../../support/subjectPicker';
-import {
-  enterText,
-  pickDate,
-  pressButton,
-  pressCheckbox,
-  selectOption,
-} from '../../support/userActions';
+import {enterText, pickDate, pressButton, selectOption} from '../../support/userActions';
 
 const INCOME_LABEL = /^Highest yearly household income/;
 const UPDATE_ROUTE = 'PUT /editor/bursaries/:id';
-const bursary = buildBursary({title: 'Karoo Bursary', funder: 'Karoo Trust'});
-
-async function openBursary() {
-  const context = await openConsole({catalogue: {bursaries: [bursary]}});
-  await selectOption('Bursaries');
-  await pressButton(/^Karoo Bursary/);
-  await screen.findByLabelText('Title');
-  return context;
-}
-
-async function saveForm() {
-  await pressButton('Save');
-  await screen.findByText('Saved');
-}
-
-async function confirmDialog(title: string, action: string) {
-  const dialog = within(await screen.findByLabelText(title));
-  await fireEventAsync.press(dialog.getByRole('button', {name: action}));
-}
 
 describe('saving', () => {
   it('reads an amount as people type it', async () => {
@@ -47,7 +23,7 @@ describe('saving', () => {
     await enterText(INCOME_LABEL, 'R350 000');
     await saveForm();
 
-    expect(api.editor.getRecord(bursary.id).fields).toMatchObject({householdIncomeMaxZar: 350_000});
+    expect(api.editor.getRecord(BURSARY.id).fields).toMatchObject({householdIncomeMaxZar: 350_000});
   });
 
   it('refuses an unreadable number', async () => {
@@ -141,121 +117,6 @@ describe('saving', () => {
   });
 });
 
-describe('after the session expires', () => {
-  async function saveWithRevokedToken() {
-    const context = await openBursary();
-    await enterText('Title', 'Desert Bursary');
-    context.api.accounts.revokeTokens();
-    await pressButton('Save');
-    return context;
-  }
-
-  it('returns to the form as it was typed', async () => {
-    await submitSignIn(await saveWithRevokedToken(), EDITOR_EMAIL);
-
-    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Desert Bursary');
-    expect(screen.getByText('Not saved yet')).toBeVisible();
-    expect(screen.queryByText('Please sign in again.')).toBeNull();
-  });
-
-  it('saves with the new token', async () => {
-    const context = await saveWithRevokedToken();
-    await submitSignIn(context, EDITOR_EMAIL);
-
-    await saveForm();
-
-    expect(context.api.editor.getRecord(bursary.id).fields).toMatchObject({
-      title: 'Desert Bursary',
-    });
-  });
-
-  it('closes the console for a guest only after confirmation', async () => {
-    await saveWithRevokedToken();
-
-    await pressButton('Continue as a guest');
-    await confirmDialog('Leave without saving?', 'Discard changes');
-
-    expect(await screen.findByText('Your backup is paused')).toBeVisible();
-  });
-});
-
-describe('retrying a new record', () => {
-  const CREATE_ROUTE = 'POST /editor/bursaries';
-
-  /** Before the connection drops, the server stores the sent fields with `storedOverrides`. */
-  async function saveDraftWithoutResponse(storedOverrides = {}) {
-    const {api} = await openConsole();
-    const handleCreate = api.routes[CREATE_ROUTE]!;
-    api.routes[CREATE_ROUTE] = jest.fn(handleCreate).mockImplementationOnce(request => {
-      handleCreate({...request, body: {...(request.body as object), ...storedOverrides}});
-      return dropConnection();
-    });
-    await selectOption('Bursaries');
-    await pressButton('New bursary');
-    await enterText('Title', 'Desert Bursary');
-    await enterText('Funder', 'Desert Trust');
-    await enterText('Where the facts come from', "Funder's website");
-    await pressCheckbox('Science');
-    await pressButton('Save draft');
-    await screen.findByText('Not saved yet');
-  }
-
-  async function retryAndOpenList() {
-    await pressButton('Save draft');
-    await screen.findByText('Saved');
-    await pressButton('Back');
-  }
-
-  it('updates the draft whose response was lost', async () => {
-    await saveDraftWithoutResponse();
-    await enterText('Title', 'Namaqua Bursary');
-
-    await retryAndOpenList();
-
-    await screen.findByText('Namaqua Bursary');
-    expect(screen.getByText('1 record')).toBeOnTheScreen();
-  });
-
-  it('does not overwrite a different draft with the same title', async () => {
-    await saveDraftWithoutResponse({funder: 'Another Trust'});
-
-    await retryAndOpenList();
-
-    expect(await screen.findByText('2 records')).toBeOnTheScreen();
-  });
-});
-
-describe('a conflict', () => {
-  async function reapplyTitleOverRemoteChange(remoteFields: Record<string, string>) {
-    const context = await openBursary();
-    await enterText('Title', 'Desert Bursary');
-    context.api.editor.updateFields(bursary.id, remoteFields);
-    await pressButton('Save');
-    await pressButton('Reapply my changes');
-    await screen.findByText(/This is what they changed/);
-    return context;
-  }
-
-  it("saves the editor's changed fields on the latest version", async () => {
-    const {api} = await reapplyTitleOverRemoteChange({funder: 'Namaqua Trust'});
-
-    await saveForm();
-
-    expect(api.editor.getRecord(bursary.id).fields).toMatchObject({
-      title: 'Desert Bursary',
-      funder: 'Namaqua Trust',
-    });
-  });
-
-  it('shows both values of a field that both editors changed', async () => {
-    await reapplyTitleOverRemoteChange({title: 'Namaqua Bursary'});
-
-    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Desert Bursary');
-    // Once as the screen's title, and once as the other editor's value.
-    expect(screen.getAllByText('Namaqua Bursary')).toHaveLength(2);
-  });
-});
-
 describe('status', () => {
   it('retires a record after confirmation', async () => {
     const {api} = await openBursary();
@@ -264,7 +125,7 @@ describe('status', () => {
     await confirmDialog('Retire Karoo Bursary?', 'Retire');
 
     await screen.findByRole('button', {name: 'Publish'});
-    expect(api.editor.getRecord(bursary.id).status).toBe('retired');
+    expect(api.editor.getRecord(BURSARY.id).status).toBe('retired');
   });
 
   it('cannot change while the form has unsaved changes', async () => {
@@ -286,7 +147,7 @@ describe('an attachment', () => {
     await waitFor(() => expect(screen.getByRole('button', {name: 'Save'})).toBeEnabled());
     await saveForm();
 
-    expect(context.api.editor.getRecord(bursary.id)).toMatchObject({
+    expect(context.api.editor.getRecord(BURSARY.id)).toMatchObject({
       attachment: {fileName: 'form.pdf'},
       fields: {title: 'Desert Bursary'},
     });
