@@ -6,6 +6,7 @@ import type {
   CourseCondition,
   Institution,
   ScoringMethod,
+  StudyField,
   SubjectCode,
 } from '../../src/api/types';
 import {buildBursary, buildCareer, buildCourse, DEFAULT_INSTITUTION} from '../factories/catalogue';
@@ -216,6 +217,17 @@ it('links a course to its careers', async () => {
 
   expect(screen.getByText('Related career')).toBeOnTheScreen();
   expect(screen.queryByText('Unrelated career')).not.toBeOnTheScreen();
+});
+
+it('links a career whose field this release does not know', async () => {
+  const course = buildCourse();
+  const careers = [
+    buildCareer({title: 'Astronaut', field: 'space' as StudyField, courseIds: [course.id]}),
+  ];
+
+  await renderCourseDetail(course, {catalogue: {careers}});
+
+  expect(screen.getByText('Astronaut')).toBeOnTheScreen();
 });
 
 it('links a course to the bursaries of its field and study level', async () => {

@@ -39,7 +39,8 @@ export function RelatedCareers({course, catalogue}: RelatedRecordsProps): ReactN
         {careers.map(({id, title, field}) => (
           <Chip
             key={id}
-            icon={FIELD_APPEARANCE[field].icon}
+            // A field from a newer server has no icon.
+            icon={FIELD_APPEARANCE[field]?.icon}
             label={title}
             onPress={() => openRecord({kind: 'career', id})}
           />
