@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radius.control,
   },
-  row: {paddingVertical: spacing.xs},
+  row: {paddingVertical: spacing.sm},
 });
