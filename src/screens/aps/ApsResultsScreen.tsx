@@ -1,10 +1,11 @@
-import {useDeferredValue, useState, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {IconButton} from '../../components/IconButton';
 import {SearchField} from '../../components/SearchField';
 import {CatalogueGate} from '../../containers/CatalogueGate';
 import {Screen} from '../../containers/Screen';
+import {useDeferredQuery} from '../../hooks/useDeferredQuery';
 import {useEligibility} from '../../hooks/useEligibility';
 import {selectEligibilityMarks, selectLatestApsResult} from '../../store/apsResults';
 import {useAppSelector} from '../../store/hooks';
@@ -19,7 +20,7 @@ export function ApsResultsScreen(): ReactNode {
   const marks = useAppSelector(selectEligibilityMarks);
   const eligibility = useEligibility();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query.trim());
+  const deferredQuery = useDeferredQuery(query.trim());
 
   return (
     <Screen

@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState, type ReactNode} from 'react';
+import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -16,6 +16,7 @@ import {findRecord} from '../../domain/catalogue';
 import {filterCourses, type CourseFilters} from '../../domain/catalogueFilters';
 import {searchRecords} from '../../domain/search';
 import {useCatalogueRefreshControl} from '../../hooks/useCatalogueRefreshControl';
+import {useDeferredQuery} from '../../hooks/useDeferredQuery';
 import {useEligibility} from '../../hooks/useEligibility';
 import {useScrollReset} from '../../hooks/useScrollReset';
 import type {RootScreenProps} from '../../navigation/types';
@@ -37,7 +38,7 @@ export function CourseListScreen({route}: RootScreenProps<'CourseList'>): ReactN
   const refreshControl = useCatalogueRefreshControl();
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState<CourseFilters>({});
-  const deferredQuery = useDeferredValue(query);
+  const deferredQuery = useDeferredQuery(query);
   const listRef = useScrollReset<Course>(deferredQuery, filters);
 
   const listedCourses = useMemo(

@@ -1,4 +1,4 @@
-import {useDeferredValue, useState, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 
@@ -10,6 +10,7 @@ import {CatalogueGate} from '../../containers/CatalogueGate';
 import {Screen} from '../../containers/Screen';
 import type {ExploreFilters, ExploreKind} from '../../domain/exploreResults';
 import {useComparedCourses} from '../../hooks/useComparedCourses';
+import {useDeferredQuery} from '../../hooks/useDeferredQuery';
 import type {TabParamList, TabScreenProps} from '../../navigation/types';
 import {spacing} from '../../theme';
 import {ExploreList} from './ExploreList';
@@ -31,7 +32,7 @@ export function ExploreScreen({navigation, route}: TabScreenProps<'Explore'>): R
   const [filtersByKind, setFiltersByKind] = useState(EMPTY_FILTERS);
   const [appliedParams, setAppliedParams] = useState<TabParamList['Explore']>();
   // Rendering the results never delays the typed letter.
-  const deferredQuery = useDeferredValue(query);
+  const deferredQuery = useDeferredQuery(query);
 
   if (route.params && route.params !== appliedParams) {
     const {kind: requestedKind, ...requestedFilters} = route.params;

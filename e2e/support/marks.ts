@@ -1,1 +1,0 @@
-export {TYPICAL_MARKS} from '../../test/factories/marks';
