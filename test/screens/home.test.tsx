@@ -6,7 +6,7 @@ import {saveItem} from '../../src/store/savedItems';
 import {buildApplication, buildChecklistItem} from '../factories/applications';
 import {buildCareer, buildCourse} from '../factories/catalogue';
 import {renderApp, type RenderOptions} from '../support/renderApp';
-import {pressButton} from '../support/userActions';
+import {openTab, pressButton, selectOption} from '../support/userActions';
 
 function renderHome(rows: Partial<Application>[], options?: RenderOptions) {
   return renderApp({...options, actions: rows.map(buildApplication).map(saveApplication)});
@@ -99,4 +99,15 @@ it.each([
   ]) {
     expect(screen.getByRole('button', {name})).toBeVisible();
   }
+});
+
+it('applies the filter of a directory shortcut each time it is pressed', async () => {
+  await renderApp({profile: {role: 'professional', grade: null}});
+  await pressButton('MBA schools');
+  await selectOption('Careers');
+  await openTab('Home');
+
+  await pressButton('MBA schools');
+
+  expect(await screen.findByRole('button', {name: /: MBA school$/})).toBeVisible();
 });

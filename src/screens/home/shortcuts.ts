@@ -1,9 +1,21 @@
 import type {Role} from '../../api/types';
+import {
+  createDirectoryRoute,
+  DIRECTORY_APPEARANCE,
+  type DirectoryName,
+} from '../../containers/directories';
 import type {TabScreenProps} from '../../navigation/types';
 import type {Appearance} from '../../theme/appearance';
 
 interface Shortcut extends Appearance {
   openScreen: (navigation: TabScreenProps<'Home'>['navigation']) => void;
+}
+
+function createDirectoryShortcut(name: DirectoryName): Shortcut {
+  return {
+    ...DIRECTORY_APPEARANCE[name],
+    openScreen: navigation => navigation.navigate('Tabs', createDirectoryRoute(name)),
+  };
 }
 
 export const SHORTCUTS = {
@@ -37,30 +49,10 @@ export const SHORTCUTS = {
     tone: 'success',
     openScreen: navigation => navigation.navigate('Explore', {kind: 'resource'}),
   },
-  tvet: {
-    icon: 'tools',
-    tone: 'warning',
-    openScreen: navigation =>
-      navigation.navigate('Explore', {kind: 'institution', institutionType: 'tvet'}),
-  },
-  postgraduate: {
-    icon: 'certificate',
-    tone: 'violet',
-    openScreen: navigation =>
-      navigation.navigate('Explore', {kind: 'course', qualType: 'postgraduate'}),
-  },
-  abroad: {
-    icon: 'airplane',
-    tone: 'info',
-    openScreen: navigation =>
-      navigation.navigate('Explore', {kind: 'institution', institutionType: 'abroad'}),
-  },
-  mba: {
-    icon: 'briefcase',
-    tone: 'warning',
-    openScreen: navigation =>
-      navigation.navigate('Explore', {kind: 'institution', institutionType: 'mbaSchool'}),
-  },
+  tvet: createDirectoryShortcut('tvet'),
+  postgraduate: createDirectoryShortcut('postgraduate'),
+  abroad: createDirectoryShortcut('abroad'),
+  mba: createDirectoryShortcut('mba'),
 } satisfies Record<string, Shortcut>;
 
 export const SHORTCUT_NAMES_BY_ROLE: Record<Role, (keyof typeof SHORTCUTS)[]> = {
