@@ -3,8 +3,8 @@ import {saveReflection} from '../../src/store/reflections';
 import {createRowId} from '../../src/store/rowSlice';
 import {saveItem} from '../../src/store/savedItems';
 import {buildExchangeActions} from '../../test/factories/chat';
+import {TYPICAL_MARKS} from '../../test/factories/marks';
 import {expect, test} from '../support/fixtures';
-import {TYPICAL_MARKS} from '../support/marks';
 
 test('the server accepts a summary request with every field at its limit', async ({app}) => {
   const answer = 'I enjoy mentoring. '.repeat(300).slice(0, 5000);

@@ -4,9 +4,9 @@ import type {TFunction} from 'i18next';
 import {buildErrorResponse} from '../../dev/api-stub/types';
 import type {ErrorCode} from '../../src/api/types';
 import {buildExchangeActions} from '../../test/factories/chat';
+import {TYPICAL_MARKS} from '../../test/factories/marks';
 import type {AppPage} from '../support/AppPage';
 import {expect, test} from '../support/fixtures';
-import {TYPICAL_MARKS} from '../support/marks';
 
 const ADVISOR_URL = '**/api/advisor';
 const FORMATTED_REPLY = `A gap year works best with a plan:

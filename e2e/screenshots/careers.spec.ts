@@ -1,5 +1,5 @@
+import {TYPICAL_MARKS} from '../../test/factories/marks';
 import {test} from '../support/fixtures';
-import {TYPICAL_MARKS} from '../support/marks';
 import {openSearchResult, scrollToHeading} from '../support/search';
 
 test('career', async ({app, t, captureScreen}) => {

@@ -1,8 +1,8 @@
 import {saveApplication} from '../../src/store/applications';
 import {buildApplication} from '../../test/factories/applications';
+import {TYPICAL_MARKS} from '../../test/factories/marks';
 import {buildTypicalApplications} from '../support/applications';
 import {expect, test} from '../support/fixtures';
-import {TYPICAL_MARKS} from '../support/marks';
 
 test('home without marks', async ({app, t, captureScreen}) => {
   await app.openApp();

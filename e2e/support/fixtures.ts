@@ -18,7 +18,7 @@ interface AppFixtures {
   app: AppPage;
   /** Screenshot tests name controls by translation key, so that they run in every language. */
   t: TFunction;
-  /** Saves a picture of the screen, and fails the test on a serious accessibility violation. */
+  /** Saves a picture of the screen, and fails on a crash or a serious accessibility violation. */
   captureScreen: (name: string) => Promise<void>;
 }
 
@@ -47,11 +47,14 @@ export const test = base.extend<AppOptions & AppFixtures>({
 
   t: ({language}, provide) => provide(createI18n(language).t),
 
-  captureScreen: ({page, screenshotDirectory}, provide) =>
+  captureScreen: ({page, t, screenshotDirectory}, provide) =>
     provide(async name => {
       await page.evaluate(() => document.fonts.ready);
       await page.waitForTimeout(ANIMATION_MILLISECONDS);
       await page.screenshot({path: `${screenshotDirectory}/${name}.png`});
+      await expect(page.getByText(t('errors.crash.title'))).toHaveCount(
+        name.endsWith('crash') ? 1 : 0,
+      );
       expect.soft(await findSeriousViolations(page), `accessibility of ${name}`).toEqual([]);
     }),
 });

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
@@ -9,6 +9,7 @@ import {
   type CourseGroupName,
   type CourseGroups,
 } from '../../domain/courseGroups';
+import {useScaledWindowWidth} from '../../hooks/useScaledWindowWidth';
 import {layout, spacing, useTheme, type Tone} from '../../theme';
 
 // Below this window width, at a font scale of 1, four labels do not fit on one line.
@@ -30,8 +31,7 @@ interface GroupSelectorProps {
 export function GroupSelector({groups, value, onChange}: GroupSelectorProps): ReactNode {
   const {t} = useTranslation();
   const {tones} = useTheme();
-  const {width, fontScale} = useWindowDimensions();
-  const flexBasis = width / fontScale < MIN_FOUR_COLUMN_WIDTH ? '40%' : '20%';
+  const flexBasis = useScaledWindowWidth() < MIN_FOUR_COLUMN_WIDTH ? '40%' : '20%';
   return (
     <View
       role="radiogroup"
