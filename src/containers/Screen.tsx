@@ -10,6 +10,7 @@ import {ScreenHeader} from '../components/ScreenHeader';
 import {useAppSelector} from '../store/hooks';
 import {selectHasWriteFailed} from '../store/storageStatus';
 import {layout, spacing, useTheme} from '../theme';
+import {ScreenFooter} from './ScreenFooter';
 
 interface ScreenProps {
   /** Without it the screen has no header bar, only the tint behind the status bar. */
@@ -57,12 +58,7 @@ export function Screen({
         </View>
       )}
       <View style={layout.fill}>{children}</View>
-      {footer ? (
-        <View
-          style={[styles.footer, {backgroundColor: colors.surface, borderColor: colors.border}]}>
-          {footer}
-        </View>
-      ) : null}
+      {footer ? <ScreenFooter isTab={isTab}>{footer}</ScreenFooter> : null}
       {!isTab && (
         <View
           style={{
@@ -77,10 +73,4 @@ export function Screen({
 
 const styles = StyleSheet.create({
   warning: {paddingHorizontal: spacing.lg, paddingTop: spacing.sm},
-  footer: {
-    gap: spacing.xs,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderTopWidth: 1,
-  },
 });

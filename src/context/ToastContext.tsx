@@ -6,8 +6,7 @@ import {radius} from '../theme';
 import {createRequiredContext} from './createRequiredContext';
 
 const DURATION_MILLISECONDS = 6_000;
-// Clears the tallest bottom controls: a footer of two buttons, or a floating button on a tab.
-const BOTTOM_OFFSET = 144;
+export const TAB_BAR_CLEARANCE = 72;
 
 interface ToastAction {
   label: string;
@@ -23,10 +22,13 @@ interface Toast {
 type ShowToast = (message: string, action?: ToastAction) => void;
 
 const [ToastContext, useShowToast] = createRequiredContext<ShowToast>('ToastContext');
-export {useShowToast};
+const [ToastOffsetContext, useSetToastOffset] =
+  createRequiredContext<(offset: number) => void>('ToastOffsetContext');
+export {useSetToastOffset, useShowToast};
 
 export function ToastProvider({children}: {children: ReactNode}): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
+  const [bottomOffset, setBottomOffset] = useState(TAB_BAR_CLEARANCE);
   const showToast = useCallback<ShowToast>((message, action) => {
     // An open keyboard would cover the snackbar.
     Keyboard.dismiss();
@@ -35,7 +37,7 @@ export function ToastProvider({children}: {children: ReactNode}): ReactNode {
   }, []);
   return (
     <ToastContext value={showToast}>
-      {children}
+      <ToastOffsetContext value={setBottomOffset}>{children}</ToastOffsetContext>
       {toast && (
         <Snackbar
           key={toast.key}
@@ -44,7 +46,7 @@ export function ToastProvider({children}: {children: ReactNode}): ReactNode {
           duration={DURATION_MILLISECONDS}
           onDismiss={() => setToast(current => (current === toast ? null : current))}
           style={styles.snackbar}
-          wrapperStyle={styles.wrapper}>
+          wrapperStyle={{bottom: bottomOffset}}>
           {toast.message}
         </Snackbar>
       )}
@@ -54,5 +56,4 @@ export function ToastProvider({children}: {children: ReactNode}): ReactNode {
 
 const styles = StyleSheet.create({
   snackbar: {borderRadius: radius.control},
-  wrapper: {bottom: BOTTOM_OFFSET},
 });
