@@ -1,13 +1,8 @@
 import {saveApplication} from '../../src/store/applications';
 import {buildApplication} from '../../test/factories/applications';
 import type {AppPage} from '../support/AppPage';
+import {pickDate} from '../support/datePicker';
 import {expect, test} from '../support/fixtures';
-
-async function pickDate(app: AppPage, fieldName: RegExp, date: string): Promise<void> {
-  await app.pressButton(fieldName);
-  await app.page.locator('input[type=date]').fill(date);
-  await app.pressButton('Done');
-}
 
 async function trackOpenRecord(app: AppPage): Promise<void> {
   await app.pressButton('Add to tracker');
