@@ -4,7 +4,7 @@ import {useEffect, useRef, type RefObject} from 'react';
 /** Returns the ref of a list that returns to its first row when `query` or `filters` changes. */
 export function useScrollReset<Item>(
   query: string,
-  filters: object,
+  filters?: object,
 ): RefObject<FlashListRef<Item> | null> {
   const listRef = useRef<FlashListRef<Item>>(null);
   useEffect(() => {

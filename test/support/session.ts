@@ -1,8 +1,7 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import type {RowKind} from '../../src/api/types';
 import {loadUserData, saveUserData} from '../../src/services/storage/userDataStorage';
-import * as syncEngine from '../../src/services/sync/syncEngine';
 import {createAppStore} from '../../src/store';
 import {setUser} from '../../src/store/session';
 import type {RenderOptions, TestContext} from './renderApp';
@@ -10,19 +9,6 @@ import {enterText, pressButton, pressCheckbox} from './userActions';
 
 export const LEARNER_EMAIL = 'learner@example.com';
 export const EDITOR_EMAIL = 'editor@example.com';
-
-// A sync response can arrive between two user actions, where React would warn of a missing `act`.
-const {startSyncEngine} = syncEngine;
-jest.spyOn(syncEngine, 'startSyncEngine').mockImplementation(options => {
-  const store = {...options.store};
-  // The engine starts inside an effect, where `act` must not be called.
-  const engine = startSyncEngine({...options, store});
-  store.dispatch = action => {
-    act(() => options.store.dispatch(action));
-    return action;
-  };
-  return engine;
-});
 
 async function storeSession({api, services}: TestContext, email: string) {
   const {token, user} = api.accounts.createCredentials(email);

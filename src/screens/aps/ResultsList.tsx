@@ -1,5 +1,4 @@
-import type {FlashListRef} from '@shopify/flash-list';
-import {memo, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {memo, useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -23,6 +22,7 @@ import type {EligibilityByCourseId} from '../../domain/eligibility';
 import {searchRecords} from '../../domain/search';
 import type {Mark} from '../../domain/subjects';
 import {useCatalogueRefreshControl} from '../../hooks/useCatalogueRefreshControl';
+import {useScrollReset} from '../../hooks/useScrollReset';
 import {layout} from '../../theme';
 import {EmptyGroup} from './EmptyGroup';
 import {GroupSelector} from './GroupSelector';
@@ -48,7 +48,7 @@ export const ResultsList = memo((props: ResultsListProps): ReactNode => {
   const {catalogue, marks, eligibility, query, onChangeQuery} = props;
   const {t} = useTranslation();
   const refreshControl = useCatalogueRefreshControl();
-  const listRef = useRef<FlashListRef<Course>>(null);
+  const listRef = useScrollReset<Course>(query);
   const [selectedName, setSelectedName] = useState<CourseGroupName | null>(null);
   const [filters, setFilters] = useState<CourseFilters>({});
   const [order, setOrder] = useState<CourseOrder>('closestMatch');
@@ -76,10 +76,6 @@ export const ResultsList = memo((props: ResultsListProps): ReactNode => {
   const groupName =
     selectedName ?? COURSE_GROUP_NAMES.find(name => groups[name].length > 0) ?? 'qualified';
   const isFiltered = query !== '' || Object.values(filters).some(Boolean);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({offset: 0, animated: false});
-  }, [query]);
 
   function clearFilters(): void {
     setFilters({});
