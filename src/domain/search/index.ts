@@ -1,6 +1,7 @@
 import type {RecordKind} from '../../api/types';
 import type {Catalogue, RecordByKind} from '../catalogue';
-import {getSearchIndex, normaliseText, type SearchIndex} from './searchIndex';
+import {getSearchIndex, type SearchIndex} from './searchIndex';
+import {markWordStart, splitWords} from './searchText';
 import {SHORT_FORMS} from './shortForms';
 import {findCorrections} from './typos';
 
@@ -13,7 +14,8 @@ export type SearchResults = {[Kind in RecordKind]: RecordByKind[Kind][]};
 type Term = string[];
 
 function splitQuery(query: string): string[] {
-  const words = normaliseText(query)
+  const words = splitWords(query)
+    .join(' ')
     // "B Com" and "B Sc" are one word each.
     .replace(/\bb (\w+)/g, (match, suffix) =>
       SHORT_FORMS.has(`b${suffix}`) ? `b${suffix}` : match,
@@ -27,13 +29,18 @@ function splitQuery(query: string): string[] {
 function createTerm(word: string): Term {
   const phrases = SHORT_FORMS.get(word);
   // A short form matches whole, so that "BA" does not find every "Bachelor".
-  return phrases ? [` ${word} `, ...phrases.map(phrase => ` ${phrase}`)] : [` ${word}`];
+  return phrases
+    ? [
+        `${markWordStart(word)} `,
+        ...phrases.map(phrase => phrase.split(' ').map(markWordStart).join(' ')),
+      ]
+    : [markWordStart(word)];
 }
 
 function createTypoTerm(word: string, knownWords: string[]): Term {
   return word.length < MIN_TYPO_WORD_LENGTH
     ? []
-    : findCorrections(word, knownWords).map(correction => ` ${correction}`);
+    : findCorrections(word, knownWords).map(markWordStart);
 }
 
 function matchesTerm(text: string, term: Term): boolean {
@@ -76,7 +83,7 @@ function searchKind<Kind extends RecordKind>(
   }
   const index = getSearchIndex(catalogue, kind);
   const terms = words.map(word => {
-    if (SHORT_FORMS.has(word) || index.vocabulary.includes(` ${word}`)) {
+    if (SHORT_FORMS.has(word) || index.vocabulary.includes(markWordStart(word))) {
       return createTerm(word);
     }
     return allowsTypos ? createTypoTerm(word, index.words) : [];

@@ -1,12 +1,13 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 
-import type {Course, RecordKind} from '../../api/types';
-import {getCourseInstitution, type Catalogue, type RecordByKind} from '../catalogue';
+import type {RecordKind} from '../../api/types';
+import type {Catalogue, RecordByKind} from '../catalogue';
 import {INSTITUTION_TYPE_RANKS} from '../catalogueFilters';
+import {markWordStart, splitWords} from './searchText';
 
 export interface SearchEntry<Item> {
   record: Item;
-  /** Normalised words, each with a space on both sides. */
+  /** Normalised words, each with a marked start and a trailing space. */
   title: string;
   /** The title followed by the record's other searchable words. */
   text: string;
@@ -15,11 +16,11 @@ export interface SearchEntry<Item> {
 export interface SearchIndex<Item> {
   entries: SearchEntry<Item>[];
   words: string[];
-  /** Each of `words` after a space, for a prefix test in one call. */
+  /** Each of `words` with a marked start, for a prefix test in one call. */
   vocabulary: string;
 }
 
-/** Returns the normalised words of `text` with a space on both sides. */
+/** Returns the normalised words of `text`, as `SearchEntry.title` holds them. */
 type Normaliser = (text: string | null) => string;
 
 interface SearchFields {
@@ -33,7 +34,7 @@ type FieldGetters = {
   [Kind in RecordKind]: (
     record: RecordByKind[Kind],
     normalise: Normaliser,
-    getInstitutionKeywords: (course: Course) => string,
+    getInstitutionKeywords: (institutionId: string) => string,
   ) => SearchFields;
 };
 
@@ -48,7 +49,7 @@ const FIELD_GETTERS: FieldGetters = {
       // Every other qualification type is part of the course's name.
       (course.qualType === 'degree' ? normalise('degree') : '') +
       normalise(course.field) +
-      getInstitutionKeywords(course),
+      getInstitutionKeywords(course.institutionId),
     order: course.conditions.includes('phasing_out') ? PHASING_OUT_ORDER : undefined,
   }),
   institution: ({name, shortName, type, city, province, country}, normalise) => ({
@@ -68,44 +69,44 @@ const FIELD_GETTERS: FieldGetters = {
   }),
 };
 
-/** Returns lower-case words without accents, separated by single spaces. */
-export function normaliseText(text: string): string {
-  return (
-    text
-      .normalize('NFD')
-      .toLowerCase()
-      // Dots and apostrophes join their neighbours, so "B.Com" reads as "bcom".
-      .replace(/[\u0300-\u036f.'’]/g, '')
-      .replace(/[^a-z0-9]+/g, ' ')
-      .trim()
-  );
+function countWords(normalisedText: string): number {
+  let wordCount = 0;
+  for (let offset = normalisedText.indexOf(' '); offset !== -1; wordCount += 1) {
+    offset = normalisedText.indexOf(' ', offset + 1);
+  }
+  return wordCount;
+}
+
+function memoiseByText<Result>(convert: (text: string) => Result): (text: string) => Result {
+  const results = new Map<string, Result>();
+  return text => {
+    let result = results.get(text);
+    if (result === undefined) {
+      result = convert(text);
+      results.set(text, result);
+    }
+    return result;
+  };
 }
 
 function buildSearchIndex<Kind extends RecordKind>(
   catalogue: Catalogue,
   kind: Kind,
 ): SearchIndex<RecordByKind[Kind]> {
-  // Thousands of courses share a few names and institutions, so each text is normalised once.
-  const normalisedTexts = new Map<string | null, string>();
-  const normaliseOnce: Normaliser = text => {
-    let normalisedText = normalisedTexts.get(text);
-    if (normalisedText === undefined) {
-      normalisedText = text === null ? '' : ` ${normaliseText(text)} `;
-      normalisedTexts.set(text, normalisedText);
-    }
-    return normalisedText;
-  };
+  // Thousands of courses share a few names and words, so each is normalised once.
+  const knownWords = new Set<string>();
+  const normaliseToken = memoiseByText(token => {
+    const tokenWords = splitWords(token);
+    tokenWords.forEach(word => knownWords.add(word));
+    return tokenWords.map(word => `${markWordStart(word)} `).join('');
+  });
+  const normaliseText = memoiseByText(text => text.split(' ').map(normaliseToken).join(''));
+  const normaliseOnce: Normaliser = text => (text === null ? '' : normaliseText(text));
 
-  const keywordsByInstitutionId: Record<string, string> = {};
-  function getInstitutionKeywords(course: Course): string {
-    if (keywordsByInstitutionId[course.institutionId] === undefined) {
-      const {name, shortName, city, province} = getCourseInstitution(catalogue, course);
-      keywordsByInstitutionId[course.institutionId] = normaliseOnce(
-        [name, shortName, city, province].join(' '),
-      );
-    }
-    return keywordsByInstitutionId[course.institutionId]!;
-  }
+  const getInstitutionKeywords = memoiseByText(institutionId => {
+    const {name, shortName, city, province} = catalogue.recordsById.institution.get(institutionId)!;
+    return normaliseText([name, shortName, city, province].join(' '));
+  });
 
   // A bucket sort: a comparison sort would take as long as the rest of the index.
   const entriesByOrder: SearchEntry<RecordByKind[Kind]>[][] = [];
@@ -113,12 +114,12 @@ function buildSearchIndex<Kind extends RecordKind>(
     const {
       title,
       keywords,
-      order = title.split(' ').length,
+      order = countWords(title),
     } = FIELD_GETTERS[kind](record, normaliseOnce, getInstitutionKeywords);
     (entriesByOrder[order] ??= []).push({record, title, text: title + keywords});
   });
-  const words = [...new Set([...normalisedTexts.values()].join('').split(' '))];
-  return {entries: entriesByOrder.flat(), words, vocabulary: ` ${words.join(' ')}`};
+  const words = [...knownWords];
+  return {entries: entriesByOrder.flat(), words, vocabulary: words.map(markWordStart).join('')};
 }
 
 /** Builds the index at its first use, and keeps it for as long as `catalogue` lives. */
